@@ -6,3 +6,4 @@ export const MIN_DURATION_SEC = MIN_DURATION_MIN * 60;
 export const MAX_DURATION_SEC = MAX_DURATION_MIN * 60;
 export const OVERDUE_AFTER_SEC = 15 * 60;
 export const UNDO_PERIOD_MS = 5000;
+export const ADJUSTMENT_STEP_MIN = 5;

@@ -196,3 +196,7 @@ export const applyBackdate = (session, offsetSec, nowMs) => {
 /** Returns the duration as a program stores it: the nearest minute, at least 1. */
 export const getRoundedDurationMin = session =>
   Math.max(MIN_DURATION_MIN, Math.round(getDurationSec(session) / 60));
+
+/** Returns the UTC month of createdAt, such as "2027-01". Neither ever changes. */
+export const getArchiveMonth = session =>
+  new Date(session.createdAt).toISOString().slice(0, 7);

@@ -1,0 +1,58 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { createLocalHousehold } from '../models/household';
+import {
+  buildDeleteChange,
+  buildSaveChange,
+  changesCommitted,
+} from '../store/entitiesSlice';
+import { selectHousehold, selectHouseholds } from '../store/selectors';
+import { settingsChanged } from '../store/settingsSlice';
+import { selectionCleared } from '../store/uiSlice';
+
+const saveHousehold = household =>
+  changesCommitted({ changes: [buildSaveChange('households', household)] });
+
+export const switchHousehold = householdId => dispatch => {
+  dispatch(selectionCleared());
+  dispatch(settingsChanged({ householdId }));
+};
+
+/** Creates a local household, switches to it and returns it. */
+export const createHousehold = name => dispatch => {
+  const household = createLocalHousehold({
+    id: nanoid(),
+    name,
+    nowMs: Date.now(),
+  });
+  dispatch(saveHousehold(household));
+  dispatch(switchHousehold(household.id));
+  return household;
+};
+
+/**
+ * Every screen relies on a current household. Call this before removing the
+ * households in removedIds; it creates one if none would remain.
+ */
+export const ensureHousehold =
+  (removedIds = []) =>
+  (dispatch, getState, { i18n }) => {
+    const households = selectHouseholds(getState());
+    if (households.every(({ id }) => removedIds.includes(id))) {
+      dispatch(createHousehold(i18n.t('households.defaultName')));
+    }
+  };
+
+export const renameHousehold = (householdId, name) => (dispatch, getState) =>
+  dispatch(
+    saveHousehold({ ...selectHousehold(getState(), householdId), name }),
+  );
+
+/** Deletes a household with everything in it. */
+export const deleteHousehold = householdId => dispatch => {
+  dispatch(ensureHousehold([householdId]));
+  dispatch(
+    changesCommitted({
+      changes: [buildDeleteChange('households', householdId)],
+    }),
+  );
+};

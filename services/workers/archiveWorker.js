@@ -1,0 +1,65 @@
+import groupBy from 'lodash/groupBy';
+import { getArchiveMonth, isActive } from '../../models/session';
+import { archiveRemoved, sessionsArchived } from '../../store/entitiesSlice';
+import { startStoreWorker } from './storeWorker';
+
+/** The root state is rewritten on every change, so it holds at most this many ended sessions. */
+export const MAX_RECENT_SESSIONS = 30;
+
+const selectArchivableSessions = state => {
+  const undoableIds = (state.notices.snackbar?.undo?.sessions ?? []).map(
+    session => session.id,
+  );
+  return Object.values(state.entities.sessions).filter(
+    session => !isActive(session) && !undoableIds.includes(session.id),
+  );
+};
+
+/** Moves ended sessions to the archive, and removes the archives of removed households. */
+export const startArchiveWorker = ({ archive, saveState, store }) => {
+  let wasForeground = store.getState().device.isForeground;
+
+  const removeObsoleteArchives = async () => {
+    for (const householdId of store.getState().entities.obsoleteArchiveIds) {
+      // A kill before the save would otherwise revive the household without its history.
+      await saveState();
+      await archive.removeHousehold(householdId);
+      store.dispatch(archiveRemoved(householdId));
+    }
+  };
+
+  const archiveMonth = async sessions => {
+    await archive.writeSessions(sessions[0].householdId, sessions);
+    store.dispatch(sessionsArchived(sessions));
+  };
+
+  const archiveSessions = async () => {
+    const state = store.getState();
+    const hasLeftForeground = wasForeground && !state.device.isForeground;
+    wasForeground = state.device.isForeground;
+    const sessions = selectArchivableSessions(state);
+    if (!hasLeftForeground && sessions.length <= MAX_RECENT_SESSIONS) {
+      return;
+    }
+    await saveState();
+    const months = groupBy(
+      sessions,
+      session => `${session.householdId}:${getArchiveMonth(session)}`,
+    );
+    // Each month is its own write, so an unreadable month holds back no other.
+    await Promise.all(Object.values(months).map(archiveMonth));
+  };
+
+  return startStoreWorker({
+    store,
+    selectInputs: ({ device, entities }) => [
+      entities.sessions,
+      entities.obsoleteArchiveIds,
+      device.isForeground,
+    ],
+    reconcile: async () => {
+      await removeObsoleteArchives();
+      await archiveSessions();
+    },
+  });
+};

@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+import { parseStoredValue, StoredDataError } from '../models/storedData';
+import { entitiesStateSchema } from './entitiesSlice';
+import { settingsStateSchema } from './settingsSlice';
+import { systemStateSchema } from './systemSlice';
+
+export const STATE_KEY = 'persist:root';
+
+/** Raising this needs a migration in parseStoredState and a fixture in test/fixtures. */
+export const FORMAT_VERSION = 1;
+
+const SLICE_SCHEMAS = {
+  entities: entitiesStateSchema,
+  settings: settingsStateSchema,
+  system: systemStateSchema,
+};
+
+export const STORED_SLICES = Object.keys(SLICE_SCHEMAS);
+
+const versionSchema = v.object({
+  _persist: v.object({ version: v.pipe(v.number(), v.minValue(1)) }),
+});
+
+/** Returns the stored slices in the current format, or throws a StoredDataError. */
+export const parseStoredState = text => {
+  const { version } = parseStoredValue(STATE_KEY, text, versionSchema)._persist;
+  if (version > FORMAT_VERSION) {
+    throw new StoredDataError('newer', STATE_KEY);
+  }
+  return parseStoredValue(STATE_KEY, text, v.object(SLICE_SCHEMAS));
+};

@@ -1,0 +1,5 @@
+import * as v from 'valibot';
+
+export const systemStateSchema = v.object({});
+
+export const systemReducer = (state = {}) => state;
