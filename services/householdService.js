@@ -47,12 +47,14 @@ export const renameHousehold = (householdId, name) => (dispatch, getState) =>
     saveHousehold({ ...selectHousehold(getState(), householdId), name }),
   );
 
-/** Deletes a household with everything in it. */
-export const deleteHousehold = householdId => dispatch => {
-  dispatch(ensureHousehold([householdId]));
-  dispatch(
-    changesCommitted({
-      changes: [buildDeleteChange('households', householdId)],
-    }),
-  );
+/** Removes households from this device with everything in them, and tells no server. */
+export const removeHouseholds = householdIds => (dispatch, getState) => {
+  const changes = householdIds
+    .filter(id => selectHousehold(getState(), id))
+    .map(id => buildDeleteChange('households', id));
+  dispatch(ensureHousehold(householdIds));
+  dispatch(changesCommitted({ changes }));
 };
+
+/** Deletes a local household. memberService has deleteSharedHousehold. */
+export const deleteHousehold = householdId => removeHouseholds([householdId]);

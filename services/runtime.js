@@ -6,6 +6,7 @@ import { StoredDataError } from '../models/storedData';
 import { createArchiveRepository } from '../repositories/archiveRepository';
 import { createStore } from '../store';
 import { deviceChanged } from '../store/deviceSlice';
+import { createBackendLoader } from './backendService';
 import { ensureHousehold } from './householdService';
 import { getReminderContent } from './reminderContent';
 import { handleReminderAction } from './reminderService';
@@ -19,12 +20,14 @@ import {
 } from './workers/languageWorker';
 import { startReminderWorker } from './workers/reminderWorker';
 import { startStorageWorker } from './workers/storageWorker';
+import { startSyncWorker } from './workers/syncWorker';
 
 /** Started once the stored state is loaded. Each takes the runtime and returns { flush, stop }. */
 const WORKER_STARTERS = [
   startLanguageWorker,
   startReminderWorker,
   startArchiveWorker,
+  startSyncWorker,
 ];
 
 const createFormattersSelector = i18n =>
@@ -54,6 +57,7 @@ export const createRuntime = platform => {
     platform,
     i18n,
     archive: createArchiveRepository(platform.storage),
+    backend: createBackendLoader(platform.firebase),
     selectFormatters: createFormattersSelector(i18n),
     notifier: platform.createNotifier({
       getReminderContent: reminder => getReminderContent(runtime, reminder),

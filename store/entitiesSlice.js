@@ -105,7 +105,7 @@ const entitiesSlice = createSlice({
     changesCommitted: (state, { payload }) =>
       applyChanges(state, payload.changes, true),
 
-    /** Changes that must not be sent anywhere. payload: { changes }. */
+    /** Changes that must not be sent anywhere. payload: { changes, queue? }; queue replaces the sync queue. */
     changesReceived: (state, { payload }) =>
       applyChanges(state, payload.changes, false),
 

@@ -1,18 +1,25 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
+import { accountReducer } from './accountSlice';
+import { connectionReducer } from './connectionSlice';
 import { deviceReducer } from './deviceSlice';
 import { entitiesReducer } from './entitiesSlice';
 import { noticesReducer } from './noticesSlice';
 import { settingsReducer } from './settingsSlice';
 import { FORMAT_VERSION, STORED_SLICES } from './storedState';
+import { syncReducer } from './syncSlice';
 import { systemReducer } from './systemSlice';
 import { uiReducer } from './uiSlice';
+import { withSyncQueue } from './withSyncQueue';
 
 const rootReducer = combineReducers({
+  account: accountReducer,
+  connection: connectionReducer,
   device: deviceReducer,
   entities: entitiesReducer,
   notices: noticesReducer,
   settings: settingsReducer,
+  sync: syncReducer,
   system: systemReducer,
   ui: uiReducer,
 });
@@ -33,7 +40,7 @@ export const createStore = ({ runtime, stateStorage }) =>
         serialize: false,
         timeout: 0,
       },
-      rootReducer,
+      withSyncQueue(rootReducer),
     ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import { parseStoredValue, StoredDataError } from '../models/storedData';
+import { accountStateSchema } from './accountSlice';
 import { entitiesStateSchema } from './entitiesSlice';
 import { settingsStateSchema } from './settingsSlice';
+import { syncStateSchema } from './syncSlice';
 import { systemStateSchema } from './systemSlice';
 
 export const STATE_KEY = 'persist:root';
@@ -10,8 +12,10 @@ export const STATE_KEY = 'persist:root';
 export const FORMAT_VERSION = 1;
 
 const SLICE_SCHEMAS = {
+  account: accountStateSchema,
   entities: entitiesStateSchema,
   settings: settingsStateSchema,
+  sync: syncStateSchema,
   system: systemStateSchema,
 };
 

@@ -1,17 +1,23 @@
 import groupBy from 'lodash/groupBy';
 import { getArchiveMonth, isActive } from '../../models/session';
 import { archiveRemoved, sessionsArchived } from '../../store/entitiesSlice';
+import { selectIsUploading, selectQueue } from '../../store/syncSelectors';
 import { startStoreWorker } from './storeWorker';
 
 /** The root state is rewritten on every change, so it holds at most this many ended sessions. */
 export const MAX_RECENT_SESSIONS = 30;
 
 const selectArchivableSessions = state => {
-  const undoableIds = (state.notices.snackbar?.undo?.sessions ?? []).map(
-    session => session.id,
-  );
+  // Undo and the server's reply can still change these, and an upload reads the store for deletions.
+  const unsettledIds = [
+    ...(state.notices.snackbar?.undo?.sessions ?? []),
+    ...selectQueue(state),
+  ].map(({ id }) => id);
   return Object.values(state.entities.sessions).filter(
-    session => !isActive(session) && !undoableIds.includes(session.id),
+    session =>
+      !isActive(session) &&
+      !unsettledIds.includes(session.id) &&
+      !selectIsUploading(state, session.householdId),
   );
 };
 
@@ -52,10 +58,12 @@ export const startArchiveWorker = ({ archive, saveState, store }) => {
 
   return startStoreWorker({
     store,
-    selectInputs: ({ device, entities }) => [
+    selectInputs: ({ device, entities, sync }) => [
       entities.sessions,
       entities.obsoleteArchiveIds,
       device.isForeground,
+      sync.queue,
+      sync.uploads,
     ],
     reconcile: async () => {
       await removeObsoleteArchives();

@@ -1,0 +1,30 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { copyWithNewIds } from '../models/householdCopy';
+import { selectOwnedSyncedHouseholds } from '../store/syncSelectors';
+import { removeHouseholds } from './householdService';
+import { exportHousehold, importHousehold } from './householdTransfer';
+
+/** Saves a local copy of a household, with new ids, and resolves to the copy's id. */
+const copyHousehold = householdId => async dispatch => {
+  const data = await dispatch(exportHousehold(householdId));
+  const copy = copyWithNewIds(data, nanoid);
+  await dispatch(importHousehold(copy));
+  return copy.id;
+};
+
+export const copyOwnedHouseholds = () => async (dispatch, getState) => {
+  for (const { id } of selectOwnedSyncedHouseholds(getState())) {
+    await dispatch(copyHousehold(id));
+  }
+};
+
+/** Moves a local household to new ids, because the server already uses its id. Resolves to the new one. */
+export const replaceWithLocalCopy =
+  householdId =>
+  async (dispatch, getState, { archive, saveState }) => {
+    const copyId = await dispatch(copyHousehold(householdId));
+    dispatch(removeHouseholds([householdId]));
+    await saveState();
+    await archive.removeHousehold(householdId);
+    return copyId;
+  };
