@@ -6,6 +6,5 @@
     <color name="timer_text_secondary">#A9B0A7</color>
     <color name="timer_primary">#8FB594</color>
     <color name="timer_running_surface">#1B2B20</color>
-    <color name="timer_warning_text">#F1C40F</color>
     <color name="timer_warning_surface">#322B0E</color>
 </resources>

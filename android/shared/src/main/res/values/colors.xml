@@ -7,6 +7,5 @@
     <color name="timer_text_secondary">#566056</color>
     <color name="timer_primary">#415D43</color>
     <color name="timer_running_surface">#DFEBDD</color>
-    <color name="timer_warning_text">#755600</color>
     <color name="timer_warning_surface">#FCF0C4</color>
 </resources>
