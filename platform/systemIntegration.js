@@ -17,7 +17,7 @@ export const systemIntegration = {
   },
 
   /**
-   * Resolves to the link that opened the current window, or null. It replaces
+   * Resolves to a link that arrived before JavaScript was listening, or null. It replaces
    * Linking.getInitialURL, which misses it on iOS: JavaScript starts before the scene.
    */
   getLaunchUrl: () => NativeSystemIntegration.getLaunchUrl(),
