@@ -35,7 +35,7 @@ const importZones = [
       directory => directory !== target && !allowed.includes(directory),
     ),
   })),
-  { target: 'index.js', from: ['dev', 'test'] },
+  { target: ['index.js', 'registerApp.js'], from: ['dev', 'test'] },
 ];
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
@@ -155,6 +155,9 @@ module.exports = {
       env: { node: true, browser: true },
     },
     { files: ['test/**'], env: { jest: true } },
-    { files: ['*.mjs'], parserOptions: { sourceType: 'module' } },
+    {
+      files: ['*.mjs'],
+      parserOptions: { sourceType: 'module', ecmaVersion: 2022 },
+    },
   ],
 };

@@ -11,9 +11,12 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
 ];
 
+const GENERATED_PATHS = ['<rootDir>/.firebase/'];
+
 const defineNodeProject = name => ({
   displayName: name,
   testEnvironment: 'node',
+  modulePathIgnorePatterns: GENERATED_PATHS,
   testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
   transformIgnorePatterns: ['/node_modules/'],
 });
@@ -22,6 +25,7 @@ const definePhoneProject = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  modulePathIgnorePatterns: GENERATED_PATHS,
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreens.js'],
   testMatch: ['<rootDir>/test/{platform,screens}/**/*.test.js'],

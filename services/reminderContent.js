@@ -44,6 +44,7 @@ export const getReminderContent = (runtime, { sessionId, kind, fireAt }) => {
     channelName: t('reminders.channel'),
     isFinished,
     actions: isFinished ? buildActions(t, selectIsStarter(state, session)) : [],
+    actionSets: [buildActions(t, true), buildActions(t, false)],
     supersededAt: nextReminder?.fireAt ?? null,
   };
 };

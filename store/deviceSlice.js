@@ -10,6 +10,7 @@ const initialState = {
   languageTags: [],
   uses24HourClock: true,
   timeZone: null,
+  fontScale: 1,
   isForeground: false,
   isConnected: true,
   // 'granted', 'denied', 'undetermined' or 'inexact'; null until first read.

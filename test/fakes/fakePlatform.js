@@ -1,5 +1,6 @@
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeStorage } from './fakeStorage';
+import { createFakeSystemIntegration } from './fakeSystemIntegration';
 
 const createEmitter = () => {
   const listeners = new Set();
@@ -83,6 +84,7 @@ export const createFakePlatform = ({
     },
     DurationPicker: () => null,
     firebase: null,
+    systemIntegration: createFakeSystemIntegration(),
     ...overrides,
   };
 };

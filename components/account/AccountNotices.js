@@ -1,0 +1,3 @@
+const AccountNotices = () => null;
+
+export default AccountNotices;

@@ -1,0 +1,3 @@
+const WelcomeSignIn = () => null;
+
+export default WelcomeSignIn;

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { RADIUS, SIZES, SPACING } from '../../theme';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+const Chip = ({ label, isSelected, style, ...props }) => (
+  <Touchable
+    fill={isSelected ? 'primary' : 'surfaceRaised'}
+    style={[styles.chip, style]}
+    {...props}
+  >
+    <AppText
+      variant={isSelected ? 'strong' : 'label'}
+      color={isSelected ? 'onPrimary' : 'text'}
+      isCentered
+      style={styles.label}
+    >
+      {label}
+    </AppText>
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    maxWidth: '100%',
+    flexGrow: 1,
+    borderRadius: RADIUS.full,
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: 4,
+    justifyContent: 'center',
+  },
+  label: { fontSize: 14 },
+});
+
+export default Chip;

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { openAppliance } from '../../services/selectionService';
+import { RADIUS } from '../../theme';
+import AppText from '../common/AppText';
+import Touchable from '../common/Touchable';
+import ApplianceIllustration from '../illustrations/ApplianceIllustration';
+import { STATUS_COLORS } from '../timer/statusColors';
+
+export const CARD_PADDING = 14;
+
+/** The pressable surface of a card. A screen reader hears spokenParts as one sentence. */
+const CardBody = ({ appliance, status, spokenParts, children }) => {
+  const dispatch = useDispatch();
+  return (
+    <Touchable
+      aria-label={[appliance.name, ...spokenParts].filter(Boolean).join(', ')}
+      fill={STATUS_COLORS[status].surface}
+      style={styles.body}
+      onPress={() => dispatch(openAppliance(appliance.id))}
+    >
+      <AppText variant="strong" style={styles.name}>
+        {appliance.name}
+      </AppText>
+      {children}
+      <View style={styles.illustration}>
+        <ApplianceIllustration
+          type={appliance.type}
+          customIcon={appliance.customIcon}
+          size={94}
+          isRunning={status === 'running'}
+        />
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  body: {
+    flexGrow: 1,
+    minHeight: 196,
+    borderRadius: RADIUS.card,
+    padding: CARD_PADDING,
+    paddingBottom: 6,
+  },
+  name: { fontSize: 16, lineHeight: 22, marginBottom: 1 },
+  illustration: { flexGrow: 1, justifyContent: 'flex-end', marginLeft: -6 },
+});
+
+export default CardBody;

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useSessionCount } from '../../hooks/useSessionCount';
+import { switchHousehold } from '../../services/householdService';
+import { selectHouseholds } from '../../store/selectors';
+import { SPACING } from '../../theme';
+import ConfirmDialog from '../common/ConfirmDialog';
+import RadioRow from '../common/RadioRow';
+import AttentionDot from './AttentionDot';
+
+const HouseholdOption = ({ household, ...props }) => {
+  const { t } = useTranslation();
+  const count = useSessionCount('awaitingConfirm', id => id === household.id);
+  return (
+    <RadioRow
+      fill="background"
+      title={household.name}
+      subtitle={count > 0 ? t('home.toConfirm', { count }) : undefined}
+      trailing={count > 0 && <AttentionDot />}
+      {...props}
+    />
+  );
+};
+
+const HouseholdDialog = ({ currentId, onClose }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const households = useSelector(selectHouseholds);
+  return (
+    <ConfirmDialog
+      title={t('households.switchTitle')}
+      cancelLabel={t('common.close')}
+      confirmLabel={t('households.manage')}
+      onConfirm={() => {
+        onClose();
+        navigation.navigate('Households');
+      }}
+      onClose={onClose}
+    >
+      <View
+        role="radiogroup"
+        aria-label={t('households.title')}
+        style={styles.options}
+      >
+        {households.map(household => (
+          <HouseholdOption
+            key={household.id}
+            household={household}
+            isSelected={household.id === currentId}
+            onPress={() => {
+              onClose();
+              dispatch(switchHousehold(household.id));
+            }}
+          />
+        ))}
+      </View>
+    </ConfirmDialog>
+  );
+};
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.tight },
+});
+
+export default HouseholdDialog;

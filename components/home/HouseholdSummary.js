@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useSessionCount } from '../../hooks/useSessionCount';
+import { joinLabels } from '../../i18n/joinLabels';
+import AppText from '../common/AppText';
+
+const HouseholdSummary = ({ householdId }) => {
+  const { t } = useTranslation();
+  const isIncluded = id => id === householdId;
+  const awaitingCount = useSessionCount('awaitingConfirm', isIncluded);
+  const runningCount = useSessionCount('running', isIncluded);
+  const pausedCount = useSessionCount('paused', isIncluded);
+  const summary = joinLabels(
+    awaitingCount && t('home.toConfirm', { count: awaitingCount }),
+    runningCount && t('home.running', { count: runningCount }),
+    pausedCount && t('home.paused', { count: pausedCount }),
+  );
+  return (
+    <AppText
+      variant="caption"
+      color="onHeaderSecondary"
+      maxFontSizeMultiplier={1.3}
+    >
+      {summary || t('home.nothingRunning')}
+    </AppText>
+  );
+};
+
+export default HouseholdSummary;

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useSessionCount } from '../../hooks/useSessionCount';
+import { selectCurrentHousehold } from '../../store/selectors';
+import { SIZES } from '../../theme';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import Touchable from '../common/Touchable';
+import AttentionDot from './AttentionDot';
+import HouseholdDialog from './HouseholdDialog';
+import HouseholdSummary from './HouseholdSummary';
+
+/** The header of a tab: the household's name under `title`, or as the title over its summary. */
+const HouseholdSwitcher = ({ title }) => {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const household = useSelector(selectCurrentHousehold);
+  const isOtherWaiting =
+    useSessionCount('awaitingConfirm', id => id !== household.id) > 0;
+  const color = title ? 'onHeaderSecondary' : 'onHeader';
+  const label = [
+    t('households.switchLabel', { name: household.name }),
+    isOtherWaiting && t('households.otherWaiting'),
+  ];
+  return (
+    <View>
+      {title && (
+        <AppText
+          role="heading"
+          variant="title"
+          color="onHeader"
+          maxFontSizeMultiplier={1.3}
+        >
+          {title}
+        </AppText>
+      )}
+      <Touchable
+        aria-label={label.filter(Boolean).join(', ')}
+        style={[styles.button, title ? styles.asSubtitle : styles.asTitle]}
+        onPress={() => setIsOpen(true)}
+      >
+        <AppText
+          variant={title ? 'caption' : 'title'}
+          color={color}
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
+          {household.name}
+        </AppText>
+        <Icon name="chevron-down" size={title ? 13 : 18} color={color} />
+        {isOtherWaiting && <AttentionDot />}
+      </Touchable>
+      {!title && <HouseholdSummary householdId={household.id} />}
+      {isOpen && (
+        <HouseholdDialog
+          currentId={household.id}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  // The touch target reaches beyond the text, without moving the line next to it.
+  asTitle: { paddingVertical: 6, marginVertical: -6 },
+  asSubtitle: { paddingVertical: 13, marginVertical: -13 },
+  name: { flexShrink: 1 },
+});
+
+export default HouseholdSwitcher;

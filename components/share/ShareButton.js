@@ -1,0 +1,3 @@
+const ShareButton = () => null;
+
+export default ShareButton;

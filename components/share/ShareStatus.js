@@ -1,0 +1,3 @@
+const ShareStatus = () => null;
+
+export default ShareStatus;

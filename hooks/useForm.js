@@ -1,0 +1,59 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
+import { useEffect, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { draftCleared } from '../store/uiSlice';
+import { useDraft } from './useDraft';
+
+/**
+ * The state of a form that is a screen. Leaving it with edits asks first:
+ * render <DiscardDialog {...form.discardPrompt} />. `close` leaves without asking.
+ */
+export const useForm = initialValues => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const [defaults] = useState(initialValues);
+  const [values, changeFields] = useDraft(key, defaults);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [blockedAction, setBlockedAction] = useState(null);
+  const isClosing = useRef(false);
+
+  usePreventRemove(!isEqual(values, defaults), ({ data }) =>
+    isClosing.current
+      ? navigation.dispatch(data.action)
+      : setBlockedAction(data.action),
+  );
+
+  useEffect(() => () => dispatch(draftCleared(key)), [dispatch, key]);
+
+  const close = () => {
+    isClosing.current = true;
+    navigation.goBack();
+  };
+
+  return {
+    values,
+    changeFields,
+    close,
+    /** Returns the error of a parser's result, once the user has tried to save. */
+    getError: result => (isSubmitted ? result.error : undefined),
+    /** Calls `save` and closes the form, unless one of the parsers' results has an error. */
+    submit: (results, save) => {
+      setIsSubmitted(true);
+      if (!isClosing.current && results.every(({ error }) => !error)) {
+        save();
+        close();
+      }
+    },
+    discardPrompt: {
+      isOpen: blockedAction !== null,
+      onDiscard: () => navigation.dispatch(blockedAction),
+      onClose: () => setBlockedAction(null),
+    },
+  };
+};

@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { useRuntime } from '../context/RuntimeContext';
+
+export const useFormatters = () => useSelector(useRuntime().selectFormatters);

@@ -1,0 +1,4 @@
+import { phonePlatform } from './platform';
+import { registerApp } from './registerApp';
+
+registerApp(phonePlatform);

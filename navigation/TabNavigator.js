@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect, useRef } from 'react';
+import { useSelector } from 'react-redux';
+import HistoryScreen from '../screens/HistoryScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+import StatisticsScreen from '../screens/StatisticsScreen';
+import HomeNavigator from './HomeNavigator';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+const renderTabBar = props => <TabBar {...props} />;
+
+const TabNavigator = ({ navigation }) => {
+  const requestCount = useSelector(state => state.ui.selectionRequestCount);
+  const handledCount = useRef(requestCount);
+
+  // A notification or link can select a session while another screen is in front.
+  useEffect(() => {
+    if (requestCount !== handledCount.current) {
+      handledCount.current = requestCount;
+      navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+    }
+  }, [navigation, requestCount]);
+
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tab.Screen name="Home" component={HomeNavigator} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Statistics" component={StatisticsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+};
+
+export default TabNavigator;

@@ -1,0 +1,6 @@
+import { useReducedMotion } from 'react-native-reanimated';
+
+export const useStackOptions = ({ isAnimated = true } = {}) => ({
+  headerShown: false,
+  animation: !useReducedMotion() && isAnimated ? 'default' : 'none',
+});

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import SyncBanner from '../components/account/SyncBanner';
+import EmptyState from '../components/common/EmptyState';
+import Grid from '../components/common/Grid';
+import IconButton from '../components/common/IconButton';
+import PillButton from '../components/common/PillButton';
+import Screen from '../components/common/Screen';
+import ScrollContent from '../components/common/ScrollContent';
+import ApplianceCard from '../components/home/ApplianceCard';
+import HouseholdSwitcher from '../components/home/HouseholdSwitcher';
+import ReorderDialog from '../components/home/ReorderDialog';
+import { useLayout } from '../context/LayoutContext';
+import {
+  selectAppliances,
+  selectCurrentHousehold,
+  selectIsOwner,
+  selectSelectedApplianceId,
+} from '../store/selectors';
+import { SPACING } from '../theme';
+
+const MIN_CARD_WIDTH = 158;
+
+const HomeScreen = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isTwoPane } = useLayout();
+  const [isReordering, setIsReordering] = useState(false);
+  const householdId = useSelector(selectCurrentHousehold).id;
+  const appliances = useSelector(state => selectAppliances(state, householdId));
+  const isOwner = useSelector(state => selectIsOwner(state, householdId));
+  const selectedId = useSelector(state =>
+    isTwoPane ? selectSelectedApplianceId(state) : null,
+  );
+  const addAppliance = () => navigation.navigate('ApplianceEditor', {});
+
+  return (
+    <Screen
+      headerContent={<HouseholdSwitcher />}
+      action={
+        isOwner && (
+          <IconButton
+            icon="add"
+            label={t('home.addAppliance')}
+            size={48}
+            iconSize={26}
+            fill="headerButton"
+            color="onHeaderButton"
+            style={styles.addButton}
+            onPress={addAppliance}
+          />
+        )
+      }
+    >
+      <ScrollContent contentStyle={styles.content}>
+        <SyncBanner />
+        {appliances.length === 0 ? (
+          <EmptyState
+            badgeIcon={isOwner ? 'add' : 'people'}
+            message={isOwner ? t('home.emptyMessage') : t('home.noAppliances')}
+            action={
+              isOwner && { label: t('home.addFirst'), onPress: addAppliance }
+            }
+          />
+        ) : (
+          <Grid
+            items={appliances}
+            minColumnWidth={MIN_CARD_WIDTH}
+            renderItem={(appliance, width) => (
+              <ApplianceCard
+                key={appliance.id}
+                appliance={appliance}
+                width={width}
+                isSelected={appliance.id === selectedId}
+              />
+            )}
+          />
+        )}
+        {isOwner && appliances.length > 1 && (
+          <PillButton
+            variant="quiet"
+            icon="swap-vertical"
+            label={t('home.reorder')}
+            onPress={() => setIsReordering(true)}
+          />
+        )}
+      </ScrollContent>
+      {isReordering && (
+        <ReorderDialog
+          appliances={appliances}
+          onClose={() => setIsReordering(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { maxWidth: '100%' },
+  addButton: { marginRight: SPACING.tight },
+});
+
+export default HomeScreen;

@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import Screen from '../components/common/Screen';
+import ScrollContent from '../components/common/ScrollContent';
+import AdjustmentRow from '../components/session/AdjustmentRow';
+import DryerShortcut from '../components/session/DryerShortcut';
+import MeasuredResult from '../components/session/MeasuredResult';
+import ReminderControls from '../components/session/ReminderControls';
+import SessionActions from '../components/session/SessionActions';
+import SessionInfo from '../components/session/SessionInfo';
+import TimerDial from '../components/session/TimerDial';
+import ShareButton from '../components/share/ShareButton';
+import ShareStatus from '../components/share/ShareStatus';
+import { useClockValue } from '../hooks/useClockValue';
+import { useElementSize } from '../hooks/useElementSize';
+import { useSessionLabels } from '../hooks/useSessionLabels';
+import { joinLabels } from '../i18n/joinLabels';
+import { isActive } from '../models/session';
+import { isAwaitingConfirm } from '../models/sessionTime';
+import {
+  selectAppliance,
+  selectIsStarter,
+  selectSession,
+} from '../store/selectors';
+import { SPACING } from '../theme';
+
+const SIDE_BY_SIDE_MIN_WIDTH = 520;
+
+const ActiveSession = ({ session, onBack }) => {
+  const { appliance, timerName, starterLabel } = useSessionLabels(session);
+  const isStarter = useSelector(state => selectIsStarter(state, session));
+  const isFinished = useClockValue(nowMs => isAwaitingConfirm(session, nowMs));
+  const [area, onLayout] = useElementSize({ width: 0, height: 0 });
+  const isSideBySide =
+    area.width >= SIDE_BY_SIDE_MIN_WIDTH && area.width > area.height * 1.2;
+  const isMeasure = session.kind === 'measure';
+
+  return (
+    <Screen
+      title={appliance.name}
+      subtitle={joinLabels(timerName, session.note, starterLabel)}
+      onBack={onBack}
+      action={<ShareButton session={session} />}
+    >
+      <ScrollContent
+        contentStyle={isSideBySide && styles.sideBySide}
+        onLayout={onLayout}
+      >
+        <TimerDial appliance={appliance} session={session} />
+        <View style={[styles.controls, isSideBySide && styles.sideControls]}>
+          <ShareStatus session={session} />
+          {!isFinished && !isMeasure && <ReminderControls session={session} />}
+          {!isFinished && (
+            <SessionInfo session={session} isStarter={isStarter} />
+          )}
+          {isFinished && isMeasure && <MeasuredResult session={session} />}
+          {isFinished && <DryerShortcut session={session} />}
+          {isStarter && !isMeasure && (
+            <AdjustmentRow session={session} isFinished={isFinished} />
+          )}
+          <SessionActions
+            session={session}
+            isFinished={isFinished}
+            isStarter={isStarter}
+          />
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+const selectShownSession = (state, sessionId) => {
+  const session = selectSession(state, sessionId);
+  return session &&
+    isActive(session) &&
+    selectAppliance(state, session.applianceId)
+    ? session
+    : null;
+};
+
+const SessionScreen = ({ navigation, route }) => {
+  const session = useSelector(state =>
+    selectShownSession(state, route.params.id),
+  );
+  // The route of an ended session is removed after this render.
+  return (
+    session && <ActiveSession session={session} onBack={navigation.goBack} />
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.gap },
+  sideBySide: { flexDirection: 'row', maxWidth: 900 },
+  sideControls: { flex: 1.2, justifyContent: 'center' },
+});
+
+export default SessionScreen;

@@ -1,0 +1,3 @@
+const ShareScreen = () => null;
+
+export default ShareScreen;
