@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { sessionSchema, nameSchema } from './schemas';
+import { nameSchema, sessionSchema } from './schemas';
 import { getFinishAt, getTimeAtElapsed, resolveSession } from './sessionTime';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -14,19 +14,21 @@ export const shareIdSchema = v.pipe(
 );
 
 /** Everything that a link reveals. The functions of sessionTime.js accept it as a session. */
+export const shareContentFields = {
+  applianceName: nameSchema,
+  ...v.pick(sessionSchema, [
+    'programName',
+    'status',
+    'plannedSec',
+    'startedAt',
+    'pausedAt',
+    'endedAt',
+  ]).entries,
+  pausedTotalSec: v.literal(0),
+};
+
 export const shareContentSchema = v.pipe(
-  v.strictObject({
-    applianceName: nameSchema,
-    ...v.pick(sessionSchema, [
-      'programName',
-      'status',
-      'plannedSec',
-      'startedAt',
-      'pausedAt',
-      'endedAt',
-    ]).entries,
-    pausedTotalSec: v.literal(0),
-  }),
+  v.strictObject(shareContentFields),
   v.check(
     ({ status, pausedAt, endedAt }) =>
       (status === 'paused') === (pausedAt !== null) &&

@@ -19,6 +19,7 @@ import {
   startLanguageWorker,
 } from './workers/languageWorker';
 import { startReminderWorker } from './workers/reminderWorker';
+import { startShareWorker } from './workers/shareWorker';
 import { startStorageWorker } from './workers/storageWorker';
 import { startSyncWorker } from './workers/syncWorker';
 
@@ -28,6 +29,7 @@ const WORKER_STARTERS = [
   startReminderWorker,
   startArchiveWorker,
   startSyncWorker,
+  startShareWorker,
 ];
 
 const createFormattersSelector = i18n =>

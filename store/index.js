@@ -6,6 +6,7 @@ import { deviceReducer } from './deviceSlice';
 import { entitiesReducer } from './entitiesSlice';
 import { noticesReducer } from './noticesSlice';
 import { settingsReducer } from './settingsSlice';
+import { sharesReducer } from './sharesSlice';
 import { FORMAT_VERSION, STORED_SLICES } from './storedState';
 import { syncReducer } from './syncSlice';
 import { systemReducer } from './systemSlice';
@@ -19,6 +20,7 @@ const rootReducer = combineReducers({
   entities: entitiesReducer,
   notices: noticesReducer,
   settings: settingsReducer,
+  shares: sharesReducer,
   sync: syncReducer,
   system: systemReducer,
   ui: uiReducer,

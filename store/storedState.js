@@ -3,6 +3,7 @@ import { parseStoredValue, StoredDataError } from '../models/storedData';
 import { accountStateSchema } from './accountSlice';
 import { entitiesStateSchema } from './entitiesSlice';
 import { settingsStateSchema } from './settingsSlice';
+import { sharesStateSchema } from './sharesSlice';
 import { syncStateSchema } from './syncSlice';
 import { systemStateSchema } from './systemSlice';
 
@@ -15,6 +16,7 @@ const SLICE_SCHEMAS = {
   account: accountStateSchema,
   entities: entitiesStateSchema,
   settings: settingsStateSchema,
+  shares: sharesStateSchema,
   sync: syncStateSchema,
   system: systemStateSchema,
 };

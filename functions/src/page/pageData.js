@@ -1,7 +1,7 @@
 import pick from 'lodash/pick';
 import { createFormatters } from '../../../i18n/formatters';
 import { ACTIVE_STATUSES, TERMINAL_STATUSES } from '../../../models/session';
-import { shareContentSchema } from '../../../models/shareLink';
+import { shareContentFields } from '../../../models/shareLink';
 import { TIME_PLACEHOLDER } from './pageView';
 
 const STATUSES = [...ACTIVE_STATUSES, ...TERMINAL_STATUSES];
@@ -36,7 +36,7 @@ const buildTexts = ({ plannedSec }, t, locale) => {
 
 /** Returns all that the browser receives of a link, on the first load and on each reload. */
 export const buildPageData = ({ link, t, locale, nowMs }) => ({
-  content: pick(link, Object.keys(shareContentSchema.entries)),
+  content: pick(link, Object.keys(shareContentFields)),
   texts: buildTexts(link, t, locale),
   locale,
   serverTime: nowMs,
