@@ -35,6 +35,7 @@ const MESSAGES_BY_CODE = {
   'weak-password': 'weakPassword',
   'password-does-not-meet-requirements': 'weakPassword',
   'user-disabled': 'accountDisabled',
+  'email-not-verified': 'emailNotVerified',
   'different-account': 'differentAccount',
 };
 

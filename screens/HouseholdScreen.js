@@ -1,18 +1,27 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import EndMembershipButton from '../components/account/EndMembershipButton';
+import SharedHouseholdSections from '../components/account/SharedHouseholdSections';
+import SharePanel from '../components/account/SharePanel';
 import DeleteButton from '../components/common/DeleteButton';
 import ListRow from '../components/common/ListRow';
 import Screen from '../components/common/Screen';
 import ScrollContent from '../components/common/ScrollContent';
 import TextDialog from '../components/common/TextDialog';
+import { joinLabels } from '../i18n/joinLabels';
 import { parseName } from '../models/input';
 import {
   deleteHousehold,
   renameHousehold,
   switchHousehold,
 } from '../services/householdService';
-import { selectCurrentHousehold, selectHousehold } from '../store/selectors';
+import {
+  selectCurrentHousehold,
+  selectHousehold,
+  selectIsOwner,
+} from '../store/selectors';
 
 const HouseholdScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -21,16 +30,34 @@ const HouseholdScreen = ({ navigation, route }) => {
   const household = useSelector(state => selectHousehold(state, householdId));
   const isCurrent = useSelector(selectCurrentHousehold).id === householdId;
   const [isRenaming, setIsRenaming] = useState(false);
+  const isOwner = useSelector(state => selectIsOwner(state, householdId));
+  const isFocused = useIsFocused();
+
+  // Another member or device can remove the household at any time.
+  useEffect(() => {
+    if (!household && isFocused) {
+      navigation.goBack();
+    }
+  }, [household, isFocused, navigation]);
+
   if (!household) {
     return null;
   }
   return (
     <Screen
       title={household.name}
-      subtitle={isCurrent ? t('households.current') : undefined}
+      subtitle={joinLabels(
+        isCurrent && t('households.current'),
+        household.isShared ? t('members.shared') : t('members.local'),
+      )}
       onBack={navigation.goBack}
     >
       <ScrollContent>
+        {household.isShared ? (
+          <SharedHouseholdSections household={household} />
+        ) : (
+          <SharePanel householdId={householdId} />
+        )}
         {!isCurrent && (
           <ListRow
             icon="swap-horizontal"
@@ -38,20 +65,23 @@ const HouseholdScreen = ({ navigation, route }) => {
             onPress={() => dispatch(switchHousehold(householdId))}
           />
         )}
-        <ListRow
-          icon="create-outline"
-          title={t('households.rename')}
-          onPress={() => setIsRenaming(true)}
-        />
-        <DeleteButton
-          label={t('households.delete')}
-          title={t('households.deleteTitle', { name: household.name })}
-          message={t('households.deleteMessage')}
-          onDelete={() => {
-            navigation.goBack();
-            dispatch(deleteHousehold(householdId));
-          }}
-        />
+        {isOwner && (
+          <ListRow
+            icon="create-outline"
+            title={t('households.rename')}
+            onPress={() => setIsRenaming(true)}
+          />
+        )}
+        {household.isShared ? (
+          <EndMembershipButton household={household} />
+        ) : (
+          <DeleteButton
+            label={t('households.delete')}
+            title={t('households.deleteTitle', { name: household.name })}
+            message={t('households.deleteMessage')}
+            onDelete={() => dispatch(deleteHousehold(householdId))}
+          />
+        )}
       </ScrollContent>
       {isRenaming && (
         <TextDialog

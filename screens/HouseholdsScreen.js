@@ -29,6 +29,9 @@ const HouseholdRow = ({ household, onPress }) => {
       subtitle={joinLabels(
         isCurrent && t('households.current'),
         t('households.applianceCount', { count }),
+        household.isShared
+          ? t('members.count', { count: household.memberIds.length })
+          : t('members.local'),
       )}
       onPress={onPress}
     />
@@ -56,6 +59,12 @@ const HouseholdsScreen = ({ navigation }) => {
           icon="add"
           label={t('households.create')}
           onPress={() => setIsCreating(true)}
+        />
+        <PillButton
+          variant="secondary"
+          icon="enter-outline"
+          label={t('members.join')}
+          onPress={() => navigation.navigate('JoinHousehold')}
         />
       </ScrollContent>
       {isCreating && (

@@ -1,4 +1,5 @@
 import { BackendError } from '../models/backendError';
+import { selectEmail } from '../store/accountSelectors';
 import { accountChanged, accountCleared } from '../store/accountSlice';
 import { snackbarShown } from '../store/noticesSlice';
 import { selectUserId } from '../store/selectors';
@@ -29,7 +30,6 @@ const signInWith = requestUser => async (dispatch, getState) => {
   if (user.isVerified) {
     dispatch(settingsChanged({ userId: user.id }));
   }
-  return user;
 };
 
 export const requestSignInCode = email => (dispatch, getState) =>
@@ -46,7 +46,7 @@ export const signInWithCode =
     const { token } = await dispatch(
       callFunction('issueToken', { email, code }),
     );
-    return dispatch(signInWith(auth => auth.signInWithToken(token)));
+    await dispatch(signInWith(auth => auth.signInWithToken(token)));
   };
 
 export const signInWithPassword = ({ email, password }) =>
@@ -57,11 +57,27 @@ export const sendVerificationEmail = () => async (dispatch, getState) => {
   await auth.sendVerificationEmail(getState().device.language);
 };
 
-export const createAccount = ({ email, password }) =>
-  signInWith(auth => auth.createAccount(email, password));
+export const createAccount =
+  ({ email, password }) =>
+  async dispatch => {
+    await dispatch(signInWith(auth => auth.createAccount(email, password)));
+    await dispatch(sendVerificationEmail()).catch(() =>
+      dispatch(snackbarShown({ messageKey: 'signIn.linkNotSent' })),
+    );
+  };
 
-/** Signs the user in if they have opened the link in the verification email. Resolves to the user. */
-export const refreshVerification = () => signInWith(auth => auth.refreshUser());
+/** Signs the user in if they have opened the link in the verification email. */
+export const confirmVerification = () => async (dispatch, getState) => {
+  const { auth } = await dispatch(loadOnlineBackend());
+  const user = await auth.refreshUser();
+  if (!user.isVerified) {
+    throw new BackendError('email-not-verified');
+  }
+  // The user may have chosen another address while the request was in flight.
+  if (selectEmail(getState()) === user.email) {
+    dispatch(settingsChanged({ userId: user.id }));
+  }
+};
 
 /** Resolves for an unknown address too, so that the app does not reveal which have an account. */
 export const sendPasswordReset = email => async (dispatch, getState) => {

@@ -1,6 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { BackendError } from '../models/backendError';
 import { copyWithNewIds } from '../models/householdCopy';
-import { selectOwnedSyncedHouseholds } from '../store/syncSelectors';
+import {
+  selectHouseholdConnection,
+  selectOwnedSyncedHouseholds,
+} from '../store/syncSelectors';
 import { removeHouseholds } from './householdService';
 import { exportHousehold, importHousehold } from './householdTransfer';
 
@@ -12,11 +16,22 @@ const copyHousehold = householdId => async dispatch => {
   return copy.id;
 };
 
-export const copyOwnedHouseholds = () => async (dispatch, getState) => {
-  for (const { id } of selectOwnedSyncedHouseholds(getState())) {
-    await dispatch(copyHousehold(id));
-  }
-};
+/** With mustBeCurrent, it rejects rather than copy a household of which the server may have more. */
+export const copyOwnedHouseholds =
+  ({ mustBeCurrent = false } = {}) =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const households = selectOwnedSyncedHouseholds(state);
+    const isCurrent = ({ id }) =>
+      state.device.isConnected &&
+      selectHouseholdConnection(state, id).isCurrent;
+    if (mustBeCurrent && !households.every(isCurrent)) {
+      throw new BackendError('unavailable');
+    }
+    for (const { id } of households) {
+      await dispatch(copyHousehold(id));
+    }
+  };
 
 /** Moves a local household to new ids, because the server already uses its id. Resolves to the new one. */
 export const replaceWithLocalCopy =

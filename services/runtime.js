@@ -22,6 +22,7 @@ import { startReminderWorker } from './workers/reminderWorker';
 import { startShareWorker } from './workers/shareWorker';
 import { startStorageWorker } from './workers/storageWorker';
 import { startSyncWorker } from './workers/syncWorker';
+import { startSystemWorker } from './workers/systemWorker';
 
 /** Started once the stored state is loaded. Each takes the runtime and returns { flush, stop }. */
 const WORKER_STARTERS = [
@@ -30,6 +31,7 @@ const WORKER_STARTERS = [
   startArchiveWorker,
   startSyncWorker,
   startShareWorker,
+  startSystemWorker,
 ];
 
 const createFormattersSelector = i18n =>
