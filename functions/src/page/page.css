@@ -129,7 +129,7 @@ h1 {
 }
 
 #stale {
-  margin-top: 12px;
+  margin-bottom: 16px;
   padding: 12px 16px;
   border-radius: 14px;
   background: var(--warningSurface);

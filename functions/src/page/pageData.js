@@ -27,7 +27,7 @@ const buildTexts = ({ plannedSec }, t, locale) => {
       running: translateWithTime('session.ends'),
       awaitingConfirm: translateWithTime('page.finishedAt'),
       completed: translateWithTime('page.finishedAt'),
-      cancelled: translateWithTime('page.cancelledAt'),
+      cancelled: translateWithTime('page.endedAt'),
     },
     updated: translateWithTime('page.updated'),
     stale: translateWithTime('page.stale'),

@@ -80,6 +80,7 @@ export const renderSessionPage = ({ t, language, pageData }) => {
     head: `<noscript>${REFRESH_TAG}</noscript>`,
     bodyClass: view.status,
     body: `<main>
+<p id="stale" role="alert"></p>
 <h1 id="appliance" dir="auto">${html.appliance}</h1>
 <p id="program" dir="auto">${html.program}</p>
 <div class="dial">
@@ -90,7 +91,6 @@ export const renderSessionPage = ({ t, language, pageData }) => {
 <div><p id="timer" role="timer">${html.timer}</p><p id="caption">${html.caption}</p></div>
 </div>
 <div class="summary"><p id="status" role="status">${html.status}</p><p id="finish">${html.finish}</p></div>
-<p id="stale" role="alert"></p>
 </main>
 <footer><p id="updated">${escape(updatedText)}</p><p>${escape(t('page.estimate'))}</p></footer>
 <script id="data" type="application/json">${serializeForScript(pageData)}</script>
