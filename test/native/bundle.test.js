@@ -53,7 +53,7 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
   // With two copies, Auth fails with "Component auth has not been registered yet".
   test('contains one copy of @firebase/app', () => {
     const copies = sourcePaths.filter(source =>
-      source.includes('@firebase/app/'),
+      source.includes('@firebase/app/dist/'),
     );
 
     expect(copies).toHaveLength(1);
