@@ -6,12 +6,16 @@ import { SIZES } from '../theme';
 import { useColors } from './ThemeContext';
 
 const LARGE_TEXT_SCALE = 1.3;
+const NARROW_WINDOW_WIDTH = 375;
 const SHORT_WINDOW_HEIGHT = 480;
 
 const LayoutContext = createContext(null);
 
 /** 'primary' or 'secondary' inside the two-pane layout, otherwise null. */
 export const PaneContext = createContext(null);
+
+/** The height of the tab bar and the notices on it, which a snackbar stays above. */
+export const FooterHeightContext = createContext(0);
 
 /** Measures the root view, because window dimensions can be stale after a fold. */
 export const LayoutProvider = ({ children }) => {
@@ -24,7 +28,10 @@ export const LayoutProvider = ({ children }) => {
     () => ({
       width,
       fontScale,
-      isTwoPane: width >= SIZES.twoPaneMinWidth,
+      // A phone in landscape is wide enough for two panes, but too short.
+      isTwoPane:
+        width >= SIZES.twoPaneMinWidth && height >= SHORT_WINDOW_HEIGHT,
+      isNarrow: width < NARROW_WINDOW_WIDTH,
       isShort: height < SHORT_WINDOW_HEIGHT,
       isLargeText: fontScale > LARGE_TEXT_SCALE,
       setFooterHeight,
@@ -46,9 +53,6 @@ export const LayoutProvider = ({ children }) => {
     </View>
   );
 };
-
-/** The height of the tab bar and the notices on it, which a snackbar stays above. */
-export const FooterHeightContext = createContext(0);
 
 export const useLayout = () => useContext(LayoutContext);
 

@@ -9,10 +9,7 @@ import { useDispatch } from 'react-redux';
 import { draftCleared } from '../store/uiSlice';
 import { useDraft } from './useDraft';
 
-/**
- * The state of a form that is a screen. Leaving it with edits asks first:
- * render <DiscardDialog {...form.discardPrompt} />. `close` leaves without asking.
- */
+/** The state of a FormScreen. Leaving it with edits asks first; `close` leaves without asking. */
 export const useForm = initialValues => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -50,9 +47,11 @@ export const useForm = initialValues => {
         close();
       }
     },
-    discardPrompt: {
-      isOpen: blockedAction !== null,
-      onDiscard: () => navigation.dispatch(blockedAction),
+    discardPrompt: blockedAction && {
+      onConfirm: () => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      },
       onClose: () => setBlockedAction(null),
     },
   };

@@ -3,10 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import IconPicker from '../components/appliance/IconPicker';
 import TypePicker from '../components/appliance/TypePicker';
 import DeleteButton from '../components/common/DeleteButton';
-import DiscardDialog from '../components/common/DiscardDialog';
-import PillButton from '../components/common/PillButton';
-import Screen from '../components/common/Screen';
-import ScrollContent from '../components/common/ScrollContent';
+import FormScreen from '../components/common/FormScreen';
 import SwitchRow from '../components/common/SwitchRow';
 import TextField from '../components/common/TextField';
 import { useLayout } from '../context/LayoutContext';
@@ -56,62 +53,56 @@ const ApplianceEditorScreen = ({ navigation, route }) => {
     });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
+      onSave={handleSave}
       title={applianceId ? t('appliance.editTitle') : t('appliance.addTitle')}
       onBack={navigation.goBack}
     >
-      <ScrollContent>
-        <TypePicker
-          value={values.type}
-          customIcon={values.customIcon}
-          onChange={changeType}
+      <TypePicker
+        value={values.type}
+        customIcon={values.customIcon}
+        onChange={changeType}
+      />
+      {values.type === 'custom' && (
+        <IconPicker
+          value={values.customIcon}
+          onChange={customIcon => changeFields({ customIcon })}
         />
-        {values.type === 'custom' && (
-          <IconPicker
-            value={values.customIcon}
-            onChange={customIcon => changeFields({ customIcon })}
-          />
-        )}
-        <TextField
-          label={t('common.name')}
-          value={values.name}
-          error={form.getError(name)}
-          returnKeyType="done"
-          onChangeText={text => changeFields({ name: text })}
-        />
+      )}
+      <TextField
+        label={t('common.name')}
+        value={values.name}
+        error={form.getError(name)}
+        returnKeyType="done"
+        onChangeText={text => changeFields({ name: text })}
+      />
+      <SwitchRow
+        title={t('appliance.reminders')}
+        hint={t('appliance.remindersHint')}
+        isOn={values.remindersOn}
+        onChange={remindersOn => changeFields({ remindersOn })}
+      />
+      {values.remindersOn && (
         <SwitchRow
-          title={t('appliance.reminders')}
-          hint={t('appliance.remindersHint')}
-          isOn={values.remindersOn}
-          onChange={remindersOn => changeFields({ remindersOn })}
+          title={t('appliance.followUps')}
+          hint={t('appliance.followUpsHint')}
+          isOn={values.followUpsOn}
+          onChange={followUpsOn => changeFields({ followUpsOn })}
         />
-        {values.remindersOn && (
-          <SwitchRow
-            title={t('appliance.followUps')}
-            hint={t('appliance.followUpsHint')}
-            isOn={values.followUpsOn}
-            onChange={followUpsOn => changeFields({ followUpsOn })}
-          />
-        )}
-        <PillButton
-          ignoresDoubleTap
-          label={t('common.save')}
-          onPress={handleSave}
+      )}
+      {appliance && (
+        <DeleteButton
+          label={t('appliance.delete')}
+          title={t('appliance.deleteTitle', { name: appliance.name })}
+          message={t('appliance.deleteMessage')}
+          onDelete={() => {
+            form.close();
+            dispatch(deleteAppliance(applianceId));
+          }}
         />
-        {appliance && (
-          <DeleteButton
-            label={t('appliance.delete')}
-            title={t('appliance.deleteTitle', { name: appliance.name })}
-            message={t('appliance.deleteMessage')}
-            onDelete={() => {
-              form.close();
-              dispatch(deleteAppliance(applianceId));
-            }}
-          />
-        )}
-      </ScrollContent>
-      <DiscardDialog {...form.discardPrompt} />
-    </Screen>
+      )}
+    </FormScreen>
   );
 };
 

@@ -69,9 +69,9 @@ const HomeScreen = () => {
           <Grid
             items={appliances}
             minColumnWidth={MIN_CARD_WIDTH}
+            getKey={appliance => appliance.id}
             renderItem={(appliance, width) => (
               <ApplianceCard
-                key={appliance.id}
                 appliance={appliance}
                 width={width}
                 isSelected={appliance.id === selectedId}

@@ -2,11 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import ChipGroup from '../components/common/ChipGroup';
 import DeleteButton from '../components/common/DeleteButton';
-import DiscardDialog from '../components/common/DiscardDialog';
+import FormScreen from '../components/common/FormScreen';
 import Panel from '../components/common/Panel';
-import PillButton from '../components/common/PillButton';
-import Screen from '../components/common/Screen';
-import ScrollContent from '../components/common/ScrollContent';
 import SwitchRow from '../components/common/SwitchRow';
 import TextField from '../components/common/TextField';
 import DurationInput from '../components/timer/DurationInput';
@@ -63,70 +60,64 @@ const ProgramEditorScreen = ({ navigation, route }) => {
     });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
+      onSave={handleSave}
       title={t(getTitleKey(route.params))}
       subtitle={appliance?.name}
       onBack={navigation.goBack}
     >
-      <ScrollContent>
-        {measuredMin && programs.length > 0 ? (
-          <Panel title={t('program.saveTo')}>
-            <ChipGroup
-              label={t('program.saveTo')}
-              value={values.id}
-              options={[
-                { value: null, label: t('program.newProgram') },
-                ...programs.map(item => ({ value: item.id, label: item.name })),
-              ]}
-              onChange={id =>
-                changeFields({ id, name: findProgram(id)?.name ?? '' })
-              }
-            />
-          </Panel>
-        ) : null}
-        <TextField
-          label={t('common.name')}
-          value={values.name}
-          error={form.getError(name)}
-          returnKeyType="done"
-          onChangeText={text => changeFields({ name: text })}
-        />
-        {!measuredMin && (
-          <SwitchRow
-            title={t('program.unknownSwitch')}
-            hint={t('program.unknownHint')}
-            isOn={values.isUnknown}
-            onChange={isUnknown => changeFields({ isUnknown })}
+      {measuredMin && programs.length > 0 ? (
+        <Panel title={t('program.saveTo')}>
+          <ChipGroup
+            label={t('program.saveTo')}
+            value={values.id}
+            options={[
+              { value: null, label: t('program.newProgram') },
+              ...programs.map(item => ({ value: item.id, label: item.name })),
+            ]}
+            onChange={id =>
+              changeFields({ id, name: findProgram(id)?.name ?? '' })
+            }
           />
-        )}
-        {!values.isUnknown && (
-          <Panel title={t('duration.title')}>
-            <DurationInput
-              fields={values}
-              error={form.getError(duration)}
-              onChange={changeFields}
-            />
-          </Panel>
-        )}
-        <PillButton
-          ignoresDoubleTap
-          label={t('common.save')}
-          onPress={handleSave}
+        </Panel>
+      ) : null}
+      <TextField
+        label={t('common.name')}
+        value={values.name}
+        error={form.getError(name)}
+        returnKeyType="done"
+        onChangeText={text => changeFields({ name: text })}
+      />
+      {!measuredMin && (
+        <SwitchRow
+          title={t('program.unknownSwitch')}
+          hint={t('program.unknownHint')}
+          isOn={values.isUnknown}
+          onChange={isUnknown => changeFields({ isUnknown })}
         />
-        {program && !measuredMin && (
-          <DeleteButton
-            label={t('program.delete')}
-            title={t('program.deleteTitle', { name: program.name })}
-            message={t('program.deleteMessage')}
-            onDelete={() => {
-              form.close();
-              dispatch(deleteProgram(programId));
-            }}
+      )}
+      {!values.isUnknown && (
+        <Panel title={t('duration.title')}>
+          <DurationInput
+            fields={values}
+            error={form.getError(duration)}
+            onChange={changeFields}
           />
-        )}
-      </ScrollContent>
-      <DiscardDialog {...form.discardPrompt} />
-    </Screen>
+        </Panel>
+      )}
+      {program && !measuredMin && (
+        <DeleteButton
+          label={t('program.delete')}
+          title={t('program.deleteTitle', { name: program.name })}
+          message={t('program.deleteMessage')}
+          onDelete={() => {
+            form.close();
+            dispatch(deleteProgram(programId));
+          }}
+        />
+      )}
+    </FormScreen>
   );
 };
 

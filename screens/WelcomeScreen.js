@@ -14,8 +14,7 @@ import { SPACING } from '../theme';
 const WelcomeScreen = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { width, isShort } = useLayout();
-  const isNarrow = width < 375;
+  const { isNarrow, isShort } = useLayout();
   const fullSize = isNarrow ? 220 : 320;
   return (
     <PlainScreen isCovered={!useIsFocused()}>

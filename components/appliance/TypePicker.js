@@ -15,7 +15,6 @@ const TypePicker = ({ value, customIcon, onChange }) => {
     const isSelected = type === value;
     return (
       <Touchable
-        key={type}
         role="radio"
         aria-checked={isSelected}
         aria-label={t(`applianceTypes.${type}`)}
@@ -44,6 +43,7 @@ const TypePicker = ({ value, customIcon, onChange }) => {
       items={APPLIANCE_TYPES}
       minColumnWidth={108}
       gap={SPACING.tight}
+      getKey={type => type}
       renderItem={renderType}
     />
   );
@@ -51,7 +51,7 @@ const TypePicker = ({ value, customIcon, onChange }) => {
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     borderRadius: RADIUS.row,
     borderWidth: 2,

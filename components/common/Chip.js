@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { RADIUS, SIZES, SPACING } from '../../theme';
+import { RADIUS, SIZES } from '../../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexGrow: 1,
     borderRadius: RADIUS.full,
-    paddingHorizontal: SPACING.gap,
+    paddingHorizontal: 10,
     paddingVertical: 4,
     justifyContent: 'center',
   },

@@ -5,11 +5,12 @@ import { useLayout } from '../../context/LayoutContext';
 import { useElementSize } from '../../hooks/useElementSize';
 import { SPACING } from '../../theme';
 
-/** As many equal columns as fit. renderItem(item, columnWidth) returns a keyed element with flex: 1. */
+/** As many equal columns as fit. renderItem(item, columnWidth) returns the content of one cell. */
 const Grid = ({
   items,
   minColumnWidth,
   gap = SPACING.gap,
+  getKey,
   renderItem,
   ...props
 }) => {
@@ -28,9 +29,13 @@ const Grid = ({
     <View style={{ gap }} onLayout={onLayout} {...props}>
       {chunk(items, columnCount).map((row, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { gap }]}>
-          {row.map(item => renderItem(item, columnWidth))}
-          {times(columnCount - row.length, index => (
-            <View key={index} style={styles.emptyCell} />
+          {times(columnCount, index => (
+            <View
+              key={row[index] ? getKey(row[index]) : index}
+              style={styles.cell}
+            >
+              {row[index] && renderItem(row[index], columnWidth)}
+            </View>
           ))}
         </View>
       ))}
@@ -40,7 +45,7 @@ const Grid = ({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  emptyCell: { flex: 1 },
+  cell: { flex: 1 },
 });
 
 export default Grid;

@@ -7,7 +7,7 @@ import { useColors } from '../../context/ThemeContext';
 import { useHeaderColors } from '../../hooks/useHeaderColors';
 import { useSideInsets } from '../../hooks/useSideInsets';
 import { RADIUS, SPACING } from '../../theme';
-import AppText from './AppText';
+import HeaderText from './HeaderText';
 import IconButton from './IconButton';
 
 /** `children` replace the title and subtitle when those need to be pressable. */
@@ -17,7 +17,7 @@ const ScreenHeader = ({ title, subtitle, onBack, action, children }) => {
   const { top } = useSafeAreaInsets();
   const { isShort } = useLayout();
   const pane = useContext(PaneContext);
-  const { fill, titleColor, subtitleColor } = useHeaderColors();
+  const { fill, titleColor } = useHeaderColors();
   return (
     <View
       style={[
@@ -42,23 +42,8 @@ const ScreenHeader = ({ title, subtitle, onBack, action, children }) => {
         <View style={[styles.texts, !onBack && styles.textsWithoutBack]}>
           {children ?? (
             <>
-              <AppText
-                role="heading"
-                variant="title"
-                color={titleColor}
-                maxFontSizeMultiplier={1.3}
-              >
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText
-                  variant="caption"
-                  color={subtitleColor}
-                  maxFontSizeMultiplier={1.3}
-                >
-                  {subtitle}
-                </AppText>
-              ) : null}
+              <HeaderText role="heading">{title}</HeaderText>
+              {subtitle ? <HeaderText isSubtitle>{subtitle}</HeaderText> : null}
             </>
           )}
         </View>
@@ -82,7 +67,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.tight,
     gap: 4,
   },
-  shortRow: { minHeight: 56, paddingVertical: 2 },
+  shortRow: { minHeight: 56, paddingVertical: 4 },
   texts: { flex: 1 },
   textsWithoutBack: { paddingLeft: SPACING.tight },
 });

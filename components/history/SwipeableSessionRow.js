@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -19,22 +19,23 @@ const SwipeableSessionRow = ({ session, onOpen }) => {
   const canDelete = useSelector(state =>
     selectCanDeleteSession(state, session),
   );
-  // The release that ends a swipe can also arrive as a press.
-  const isSwiped = useRef(false);
+  const [isSwiped, setIsSwiped] = useState(false);
   const handleDelete = () => dispatch(deleteSession(session));
 
   const renderDeleteAction = () => (
     <View aria-hidden style={styles.action}>
-      <Touchable
-        testID="swipe-delete"
-        tabIndex={-1}
-        ignoresDoubleTap
-        fill="dangerText"
-        style={styles.deleteButton}
-        onPress={handleDelete}
-      >
-        <Icon name="trash" size={22} color="onDanger" />
-      </Touchable>
+      {isSwiped && (
+        <Touchable
+          testID="swipe-delete"
+          tabIndex={-1}
+          ignoresDoubleTap
+          fill="dangerText"
+          style={styles.deleteButton}
+          onPress={handleDelete}
+        >
+          <Icon name="trash" size={22} color="onDanger" />
+        </Touchable>
+      )}
     </View>
   );
 
@@ -44,12 +45,8 @@ const SwipeableSessionRow = ({ session, onOpen }) => {
       overshootRight={false}
       containerStyle={styles.container}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => {
-        isSwiped.current = true;
-      }}
-      onSwipeableClose={() => {
-        isSwiped.current = false;
-      }}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
     >
       <SessionRow
         hasApplianceName
@@ -59,7 +56,8 @@ const SwipeableSessionRow = ({ session, onOpen }) => {
           canDelete ? [{ name: 'delete', label: t('history.delete') }] : []
         }
         onAccessibilityAction={handleDelete}
-        onPress={() => !isSwiped.current && onOpen(session)}
+        // The release that ends a swipe can also arrive as a press.
+        onPress={() => !isSwiped && onOpen(session)}
       />
     </Swipeable>
   );

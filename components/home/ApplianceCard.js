@@ -57,7 +57,7 @@ const ApplianceCard = ({ appliance, width, isSelected }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flex: 1 },
+  card: { flexGrow: 1 },
   outline: { borderRadius: RADIUS.card, borderWidth: 2, pointerEvents: 'none' },
 });
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSessionCount } from '../../hooks/useSessionCount';
 import { joinLabels } from '../../i18n/joinLabels';
-import AppText from '../common/AppText';
+import HeaderText from '../common/HeaderText';
 
 const HouseholdSummary = ({ householdId }) => {
   const { t } = useTranslation();
@@ -15,13 +15,7 @@ const HouseholdSummary = ({ householdId }) => {
     pausedCount && t('home.paused', { count: pausedCount }),
   );
   return (
-    <AppText
-      variant="caption"
-      color="onHeaderSecondary"
-      maxFontSizeMultiplier={1.3}
-    >
-      {summary || t('home.nothingRunning')}
-    </AppText>
+    <HeaderText isSubtitle>{summary || t('home.nothingRunning')}</HeaderText>
   );
 };
 

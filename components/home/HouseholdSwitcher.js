@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { useSessionCount } from '../../hooks/useSessionCount';
 import { selectCurrentHousehold } from '../../store/selectors';
 import { SIZES } from '../../theme';
-import AppText from '../common/AppText';
+import HeaderText from '../common/HeaderText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import AttentionDot from './AttentionDot';
@@ -26,29 +26,13 @@ const HouseholdSwitcher = ({ title }) => {
   ];
   return (
     <View>
-      {title && (
-        <AppText
-          role="heading"
-          variant="title"
-          color="onHeader"
-          maxFontSizeMultiplier={1.3}
-        >
-          {title}
-        </AppText>
-      )}
+      {title && <HeaderText role="heading">{title}</HeaderText>}
       <Touchable
         aria-label={label.filter(Boolean).join(', ')}
         style={[styles.button, title ? styles.asSubtitle : styles.asTitle]}
         onPress={() => setIsOpen(true)}
       >
-        <AppText
-          variant={title ? 'caption' : 'title'}
-          color={color}
-          maxFontSizeMultiplier={1.3}
-          style={styles.name}
-        >
-          {household.name}
-        </AppText>
+        <HeaderText isSubtitle={Boolean(title)}>{household.name}</HeaderText>
         <Icon name="chevron-down" size={title ? 13 : 18} color={color} />
         {isOtherWaiting && <AttentionDot />}
       </Touchable>
@@ -75,7 +59,6 @@ const styles = StyleSheet.create({
   // The touch target reaches beyond the text, without moving the line next to it.
   asTitle: { paddingVertical: 6, marginVertical: -6 },
   asSubtitle: { paddingVertical: 13, marginVertical: -13 },
-  name: { flexShrink: 1 },
 });
 
 export default HouseholdSwitcher;

@@ -8,11 +8,16 @@ import Chip from '../common/Chip';
 import WrapRow from '../common/WrapRow';
 import DurationDialog from '../timer/DurationDialog';
 
-const getDialogLimits = (session, nowMs) => ({
-  initialMin:
-    Math.ceil(getRemainingSec(session, nowMs) / 60) || ADJUSTMENT_STEP_MIN,
-  maxMin: Math.floor((MAX_DURATION_SEC - getElapsedSec(session, nowMs)) / 60),
-});
+const getDialogLimits = (session, nowMs) => {
+  const remainingMin = Math.ceil(getRemainingSec(session, nowMs) / 60);
+  const maxMin = Math.floor(
+    (MAX_DURATION_SEC - getElapsedSec(session, nowMs)) / 60,
+  );
+  return {
+    initialMin: Math.min(remainingMin || ADJUSTMENT_STEP_MIN, maxMin),
+    maxMin,
+  };
+};
 
 const AdjustmentRow = ({ session, isFinished }) => {
   const { t } = useTranslation();

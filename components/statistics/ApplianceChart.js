@@ -8,11 +8,9 @@ import { useElementSize } from '../../hooks/useElementSize';
 import { FONTS } from '../../theme';
 import AppText from '../common/AppText';
 
-const CHART_HEIGHT = 170;
+const CHART_HEIGHT = 190;
 const MIN_COLUMN_WIDTH = 78;
 const MAX_BAR_WIDTH = 48;
-// The chart's own padding on each side of its columns.
-const CHART_INSET = 12;
 
 /** Names are laid out below the chart, where they can wrap; its own labels cannot. */
 const ApplianceChart = ({ applianceCounts }) => {
@@ -38,7 +36,8 @@ const ApplianceChart = ({ applianceCounts }) => {
 
   const renderBar = ({ bar }) => {
     const barWidth = Math.min(bar.width, MAX_BAR_WIDTH);
-    const centerX = bar.x + bar.width / 2;
+    // Centered over its name, whatever padding the chart reserves.
+    const centerX = ((bar.dataIndex + 0.5) * width) / rows.length;
     return (
       <G key={bar.key}>
         <Rect
@@ -73,25 +72,23 @@ const ApplianceChart = ({ applianceCounts }) => {
       onLayout={onLayout}
     >
       <View aria-hidden style={{ width }}>
-        <View style={styles.chart}>
-          <BarChart
-            data={rows}
-            xKey="id"
-            yKey="sessionCount"
-            width={width + 2 * CHART_INSET}
-            height={CHART_HEIGHT}
-            // Headroom for the label of the tallest bar, which is the first.
-            yDomain={[0, rows[0].sessionCount * 1.1]}
-            showXAxisLabels={false}
-            showYAxisLabels={false}
-            showHorizontalGridLines={false}
-            renderBar={renderBar}
-            theme={{
-              background: colors.transparent,
-              plotBackground: colors.transparent,
-            }}
-          />
-        </View>
+        <BarChart
+          data={rows}
+          xKey="id"
+          yKey="sessionCount"
+          width={width}
+          height={CHART_HEIGHT}
+          // Headroom for the label of the tallest bar, which is the first.
+          yDomain={[0, rows[0].sessionCount * 1.1]}
+          showXAxisLabels={false}
+          showYAxisLabels={false}
+          showHorizontalGridLines={false}
+          renderBar={renderBar}
+          theme={{
+            background: colors.transparent,
+            plotBackground: colors.transparent,
+          }}
+        />
         <View style={styles.labels}>
           {rows.map(({ id, name }) => (
             <AppText
@@ -111,8 +108,7 @@ const ApplianceChart = ({ applianceCounts }) => {
 };
 
 const styles = StyleSheet.create({
-  chart: { alignItems: 'center', overflow: 'hidden' },
-  labels: { flexDirection: 'row' },
+  labels: { flexDirection: 'row', marginTop: -26 },
   label: { flex: 1, paddingHorizontal: 2 },
 });
 

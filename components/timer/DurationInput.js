@@ -14,13 +14,13 @@ import IconButton from '../common/IconButton';
 import WrapRow from '../common/WrapRow';
 
 const DEFAULT_PRESETS_MIN = [15, 30, 45, 60];
-const FONT_SIZE = 44;
 const MAX_FONT_SCALE = 1.3;
 
 const NumberField = ({ label, unit, value, isInvalid, onChangeText }) => {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const fontSize = FONT_SIZE * Math.min(useLayout().fontScale, MAX_FONT_SCALE);
+  const { fontScale, isNarrow } = useLayout();
+  const fontSize = (isNarrow ? 30 : 44) * Math.min(fontScale, MAX_FONT_SCALE);
   const width = Math.min(Math.max(value.length, 1.5), 4) * fontSize * 0.72;
   const focusColor = isFocused ? colors.primary : colors.background;
   return (
@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     borderRadius: RADIUS.row,
     borderWidth: 2,
-    paddingHorizontal: SPACING.gap,
+    paddingHorizontal: 10,
   },
   input: {
     height: 72,
