@@ -7,7 +7,7 @@ import ScrollContent from '../components/common/ScrollContent';
 import LinkDetails from '../components/share/LinkDetails';
 import LinkRequest from '../components/share/LinkRequest';
 import ShareStatus from '../components/share/ShareStatus';
-import { useLinkStatus } from '../components/share/useLinkStatus';
+import { useLinkStatus } from '../hooks/useLinkStatus';
 import { joinLabels } from '../i18n/joinLabels';
 import { isActive } from '../models/session';
 import { selectAppliance, selectSession } from '../store/selectors';

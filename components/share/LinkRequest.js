@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { getErrorKey } from '../../models/backendError';
+import { useRequest } from '../../hooks/useRequest';
 import { createLink, openShareSheet } from '../../services/shareService';
 import {
   selectCanShare,
@@ -34,25 +34,16 @@ const LinkRequest = ({ session, isExisting, isAutomatic, isDisabled }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const blockingReason = useSelector(selectBlockingReason);
-  const [isBusy, setIsBusy] = useState(false);
-  const [errorKey, setErrorKey] = useState();
+  const { run, isBusy, errorKey } = useRequest();
 
-  const requestLink = async () => {
-    setIsBusy(true);
-    setErrorKey(undefined);
-    try {
+  const requestLink = () =>
+    run(async () => {
       await dispatch(createLink(session.id));
       // The user may have gone back while the request was slow.
       if (!isExisting && navigation.isFocused()) {
         dispatch(openShareSheet(session.id));
       }
-    } catch (error) {
-      const hasEnded = error.details?.reason === 'sessionEnded';
-      setErrorKey(hasEnded ? 'share.ended.title' : getErrorKey(error));
-    } finally {
-      setIsBusy(false);
-    }
-  };
+    });
 
   const handleMount = useEffectEvent(() => {
     if (isAutomatic && !blockingReason) {
@@ -66,7 +57,7 @@ const LinkRequest = ({ session, isExisting, isAutomatic, isDisabled }) => {
 
   if (blockingReason) {
     const signInAction = {
-      label: t('share.signIn'),
+      label: t('signIn.title'),
       onPress: () => navigation.navigate('SignIn'),
     };
     return (

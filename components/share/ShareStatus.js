@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { useLinkStatus } from '../../hooks/useLinkStatus';
 import { revokeLink } from '../../services/shareService';
 import Banner from '../common/Banner';
 import ConfirmDialog from '../common/ConfirmDialog';
-import { useLinkStatus } from './useLinkStatus';
 
 const BANNERS = {
   live: { icon: 'link-outline', tone: 'neutral' },

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
-import { useClockValue } from '../../hooks/useClockValue';
-import { getShareExpiry } from '../../models/shareLink';
-import { selectLinkStatus } from '../../store/shareSelectors';
+import { useClockValue } from './useClockValue';
+import { getShareExpiry } from '../models/shareLink';
+import { selectLinkStatus } from '../store/shareSelectors';
 
 /** Returns the result of selectLinkStatus, or 'expired' once the session is too old to have a link. */
 export const useLinkStatus = session => {
