@@ -102,3 +102,9 @@ export const getReminderMinutes = () =>
   currentRuntime.platform.fakeNotifier
     .getScheduledReminders()
     .map(({ kind, fireAt }) => [kind, (fireAt - START_MS) / 60000]);
+
+/** From Home, opens the active session of the appliance called `name`. */
+export const openSessionOf = async name => {
+  await openCard(name);
+  await press(/^Open timer/);
+};
