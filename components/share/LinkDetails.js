@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { copyLink, openShareSheet } from '../../services/shareService';
-import { COLORS, RADIUS } from '../../theme';
 import AppText from '../common/AppText';
 import Panel from '../common/Panel';
 import PillButton from '../common/PillButton';
-
-const QR_CODE_SIZE = 200;
+import QrCode from './QrCode';
 
 const LinkDetails = ({ link }) => {
   const { t } = useTranslation();
@@ -16,19 +13,7 @@ const LinkDetails = ({ link }) => {
   return (
     <>
       <Panel style={styles.panel}>
-        <View
-          accessible
-          role="img"
-          aria-label={t('share.qrCode')}
-          style={styles.qrCode}
-        >
-          <QRCode
-            value={link.url}
-            size={QR_CODE_SIZE}
-            color={COLORS.light.text}
-            backgroundColor={COLORS.light.surface}
-          />
-        </View>
+        <QrCode text={link.url} label={t('share.qrCode')} />
         <AppText variant="strong" isCentered>
           {t('share.scanHint')}
         </AppText>
@@ -65,12 +50,6 @@ const LinkDetails = ({ link }) => {
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center' },
-  // Scanners need dark on light and a clear margin, in dark mode too.
-  qrCode: {
-    padding: 20,
-    borderRadius: RADIUS.row,
-    backgroundColor: COLORS.light.surface,
-  },
   url: { alignSelf: 'stretch' },
 });
 
