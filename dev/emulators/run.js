@@ -31,6 +31,20 @@ const isRunning = child =>
   child.exitCode === null &&
   child.signalCode === null;
 
+/** Stopped while it is loading the functions, the CLI leaves that child running in its process group. */
+const killRemainingProcesses = () => {
+  if (emulators?.pid === undefined) {
+    return;
+  }
+  try {
+    process.kill(-emulators.pid, 'SIGKILL');
+  } catch (error) {
+    if (error.code !== 'ESRCH') {
+      console.warn(error);
+    }
+  }
+};
+
 const stopAndExit = async exitCode => {
   if (isStopping) {
     return;
@@ -39,6 +53,7 @@ const stopAndExit = async exitCode => {
   const children = [commandProcess, emulators].filter(isRunning);
   children.forEach(child => child.kill('SIGINT'));
   await Promise.all(children.map(child => once(child, 'exit')));
+  killRemainingProcesses();
   process.exit(exitCode);
 };
 
@@ -75,7 +90,7 @@ const startEmulators = directory =>
       },
     );
     const handleLine = line => {
-      if (NOISE_PATTERN.test(line)) {
+      if (isStopping || NOISE_PATTERN.test(line)) {
         return;
       }
       if (command) {
