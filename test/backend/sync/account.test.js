@@ -25,7 +25,6 @@ import {
   emulatorConfig,
   PASSWORD,
   readSignInCode,
-  waitUntil,
 } from '../support/emulators';
 import {
   buildHouseholdData,
@@ -34,6 +33,7 @@ import {
   setUpHousehold,
   setUpOwner,
   shareAsOwner,
+  waitUntil,
   waitUntilSynced,
 } from './support/clients';
 

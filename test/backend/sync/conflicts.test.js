@@ -16,7 +16,6 @@ import {
 } from '../../../store/selectors';
 import { reminderModeChanged } from '../../../store/settingsSlice';
 import { DAY_MS, MINUTE_MS } from '../../support/builders';
-import { waitUntil } from '../support/emulators';
 import {
   launchSignedInClient,
   listSessions,
@@ -26,6 +25,7 @@ import {
   setUpOwner,
   startWasher,
   waitForSessionStatus,
+  waitUntil,
   waitUntilSynced,
 } from './support/clients';
 

@@ -15,7 +15,6 @@ import {
 } from '../../../store/selectors';
 import { selectQueue } from '../../../store/syncSelectors';
 import { buildCompletedSession } from '../../support/builders';
-import { waitUntil } from '../support/emulators';
 import {
   addMember,
   launchSignedInClient,
@@ -24,6 +23,7 @@ import {
   setUpOwner,
   shareAsOwner,
   startWasher,
+  waitUntil,
   waitUntilSynced,
 } from './support/clients';
 

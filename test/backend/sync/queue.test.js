@@ -15,7 +15,7 @@ import {
 } from '../../../store/syncSelectors';
 import { rejectionDismissed } from '../../../store/syncSlice';
 import { buildCompletedSession } from '../../support/builders';
-import { waitUntil } from '../support/emulators';
+import { waitUntil as pollUntil } from '../support/emulators';
 import {
   listSessions,
   readServer,
@@ -25,6 +25,7 @@ import {
   startWasher,
   waitForSessionStatus,
   waitForStatus,
+  waitUntil,
   waitUntilSynced,
 } from './support/clients';
 
@@ -141,7 +142,8 @@ describe('undo', () => {
     const { id } = startWasher(owner);
 
     owner.dispatch(finishSession(id));
-    await waitUntilSynced(householdId, owner);
+    // A reconnect would wake the sender, which has to wake by itself here.
+    await pollUntil(() => owner.select(selectPendingCount, householdId) === 0);
 
     expect((await readServerSession(householdId, id)).status).toBe('completed');
   });

@@ -26,11 +26,12 @@ import {
 } from '../../../store/selectors';
 import { selectPendingCount } from '../../../store/syncSelectors';
 import { HOUR_MS } from '../../support/builders';
-import { adminDb, waitUntil } from '../support/emulators';
+import { adminDb } from '../support/emulators';
 import {
   addMember,
   listSessions,
   setUpHousehold,
+  waitUntil,
   waitUntilSynced,
 } from './support/clients';
 

@@ -24,21 +24,51 @@ import {
   createId,
   createUser,
   emulatorConfig,
-  waitUntil,
+  waitUntil as pollUntil,
 } from '../../support/emulators';
 import { startNetwork } from './network';
 
-const networks = [];
+const FIRST_RECONNECT_DELAY_MS = 3000;
+
+const launchedClients = [];
 
 // The SDK and the retry loops log every failure that these tests inject.
 setLogLevel('silent');
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-afterEach(() => networks.splice(0).forEach(network => network.stop()));
+afterEach(() =>
+  launchedClients.splice(0).forEach(({ network }) => network.stop()),
+);
+
+const reconnectOnlineClients = () =>
+  launchedClients
+    .filter(({ network }) => network.getMode() === 'open')
+    .map(({ platform }) => platform.device)
+    .filter(device => device.isConnected)
+    .forEach(device => {
+      device.setConnected(false);
+      device.setConnected(true);
+    });
+
+/**
+ * Resolves to the first truthy result of `check`. When a write commits while a
+ * listener attaches, the emulator can drop it or corrupt the gRPC stream, after
+ * which the SDK waits a minute. A long wait therefore makes the clients reconnect.
+ */
+export const waitUntil = check => {
+  let timer;
+  const scheduleReconnect = delayMs => {
+    timer = setTimeout(() => {
+      reconnectOnlineClients();
+      scheduleReconnect(delayMs * 2);
+    }, delayMs);
+  };
+  scheduleReconnect(FIRST_RECONNECT_DELAY_MS);
+  return pollUntil(check).finally(() => clearTimeout(timer));
+};
 
 /** Launches the app, signed out, on a device of its own. `data` is that of seedStorage. */
 export const launchClient = async data => {
   const network = await startNetwork();
-  networks.push(network);
   const platform = createFakePlatform({
     firebase: {
       options: emulatorConfig.firebaseOptions,
@@ -78,6 +108,7 @@ export const launchClient = async data => {
     },
     relaunch: () => client.kill().then(client.launch),
   };
+  launchedClients.push(client);
   return client;
 };
 

@@ -64,6 +64,7 @@ export const startNetwork = async () => {
       ]),
     ),
     getConnectionCount: () => connectionCount,
+    getMode: () => mode,
     setMode: value => {
       mode = value;
       links.forEach(applyMode);
