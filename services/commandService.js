@@ -6,19 +6,25 @@ import {
 } from '../models/command';
 import { isActive } from '../models/session';
 import { isAwaitingConfirm } from '../models/sessionTime';
+import { raceTimeout } from '../models/timeout';
 import {
   selectActiveSession,
   selectProgram,
   selectSession,
 } from '../store/selectors';
 import { selectTitledAppliance } from '../store/snapshotSelectors';
+import { selectSyncStatus } from '../store/syncSelectors';
 import { commandProcessed, selectCommandResult } from '../store/systemSlice';
 import { confirmSession } from './sessionService';
 import { getProgramTitle, publishSnapshot } from './snapshotService';
 import { startSession } from './startService';
+import { observeStore } from './workers/storeWorker';
 
 /** The name under which android/ starts the Headless JS task. */
 export const COMMAND_TASK_NAME = 'ProcessSystemCommands';
+
+export const SYNC_TIMEOUT_MS = 3000;
+const EXPIRY_MARGIN_MS = 1000;
 
 const buildSuccess = message => ({ isApplied: true, message });
 const buildRefusal = message => ({ isApplied: false, message });
@@ -88,11 +94,37 @@ const applyCommandOnce =
     return result;
   };
 
+/**
+ * After a background launch, the stored state lacks the sessions that other members
+ * have started since. A start that ignored one would replace it on the server.
+ */
+const waitForHouseholdSync = (store, { expiresAtMs, targetId }) => {
+  const householdId = selectProgram(store.getState(), targetId)?.householdId;
+  const selectIsSyncing = state =>
+    selectSyncStatus(state, householdId) === 'syncing';
+  const timeoutMs = Math.min(
+    SYNC_TIMEOUT_MS,
+    expiresAtMs - EXPIRY_MARGIN_MS - Date.now(),
+  );
+  let unsubscribe;
+  const syncEnded = new Promise(resolve => {
+    unsubscribe = observeStore(
+      store,
+      state => [selectIsSyncing(state)],
+      () => !selectIsSyncing(store.getState()) && resolve(),
+    );
+  });
+  return raceTimeout(syncEnded, timeoutMs).finally(unsubscribe);
+};
+
 /** Rejects, and leaves the command in the native queue, if its effect could not be saved. */
 export const processPendingCommands = async runtime => {
   const { systemIntegration } = runtime.platform;
   const commands = await systemIntegration.getPendingCommands();
   for (const command of sortCommands(commands)) {
+    if (command.type === 'startProgram') {
+      await waitForHouseholdSync(runtime.store, command);
+    }
     const result = runtime.store.dispatch(applyCommandOnce(command));
     await runtime.saveState();
     // In the background, iOS starts a live activity only while the intent still waits.

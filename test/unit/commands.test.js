@@ -1,10 +1,16 @@
-import { handleCommandTask } from '../../services/commandService';
+import {
+  handleCommandTask,
+  SYNC_TIMEOUT_MS,
+} from '../../services/commandService';
 import { createRuntime } from '../../services/runtime';
 import {
   adjustSessionDuration,
   cancelSession,
 } from '../../services/sessionService';
+import { receiveSessionUpdates } from '../../services/sync/remoteChanges';
 import { undoLastAction } from '../../services/undoService';
+import { householdConnectionChanged } from '../../store/connectionSlice';
+import { deviceChanged } from '../../store/deviceSlice';
 import { selectActiveSession, selectSession } from '../../store/selectors';
 import { STATE_KEY } from '../../store/storedState';
 import { createFakePlatform } from '../fakes/fakePlatform';
@@ -154,6 +160,68 @@ describe('startProgram', () => {
 
     expect(secondResult).toEqual(firstResult);
     expect(getActiveSession(runtime)).toBeUndefined();
+  });
+});
+
+describe('startProgram in a shared household that is still syncing', () => {
+  const household = buildHousehold({
+    isShared: true,
+    ownerId: 'ana',
+    memberIds: ['ana', 'ben'],
+    memberNames: { ana: 'Ana', ben: 'Ben' },
+  });
+  const launchShared = () =>
+    launchWith({ households: [household], settings: { userId: 'ana' } });
+
+  test("refuses once another member's session arrives", async () => {
+    const runtime = await launchShared();
+    const session = buildSession({ startedBy: 'ben' });
+    const acknowledgement = submitCommands(runtime, buildStart());
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
+
+    runtime.store.dispatch(receiveSessionUpdates([{ session }]));
+    runtime.store.dispatch(
+      householdConnectionChanged({
+        householdId: household.id,
+        isCurrent: true,
+      }),
+    );
+
+    expect(await acknowledgement).toMatchObject({ isApplied: false });
+    expect(getActiveSession(runtime)).toEqual(session);
+  });
+
+  test('starts as of issuedAtMs when the sync times out', async () => {
+    const runtime = await launchShared();
+
+    const acknowledgement = submitCommands(runtime, buildStart());
+    await jest.advanceTimersByTimeAsync(SYNC_TIMEOUT_MS);
+
+    expect(await acknowledgement).toMatchObject({ isApplied: true });
+    expect(getActiveSession(runtime)).toMatchObject({
+      startedAt: START_MS,
+      startedBy: 'ana',
+    });
+  });
+
+  test('does not wait until the command has expired', async () => {
+    const runtime = await launchShared();
+    const command = buildStart();
+    jest.setSystemTime(command.expiresAtMs - 2 * SECOND_MS);
+
+    const acknowledgement = submitCommands(runtime, command);
+    await jest.advanceTimersByTimeAsync(SYNC_TIMEOUT_MS);
+
+    expect(await acknowledgement).toMatchObject({ isApplied: true });
+  });
+
+  test('starts without waiting when the device is offline', async () => {
+    const runtime = await launchShared();
+    runtime.store.dispatch(deviceChanged({ isConnected: false }));
+
+    const result = await submitCommands(runtime, buildStart());
+
+    expect(result).toMatchObject({ isApplied: true });
   });
 });
 
