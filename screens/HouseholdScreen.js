@@ -6,6 +6,7 @@ import EndMembershipButton from '../components/account/EndMembershipButton';
 import SharedHouseholdSections from '../components/account/SharedHouseholdSections';
 import SharePanel from '../components/account/SharePanel';
 import DeleteButton from '../components/common/DeleteButton';
+import HeaderButton from '../components/common/HeaderButton';
 import ListRow from '../components/common/ListRow';
 import Screen from '../components/common/Screen';
 import ScrollContent from '../components/common/ScrollContent';
@@ -51,13 +52,17 @@ const HouseholdScreen = ({ navigation, route }) => {
         household.isShared ? t('members.shared') : t('members.local'),
       )}
       onBack={navigation.goBack}
+      action={
+        isOwner && (
+          <HeaderButton
+            icon="create-outline"
+            label={t('households.rename')}
+            onPress={() => setIsRenaming(true)}
+          />
+        )
+      }
     >
       <ScrollContent>
-        {household.isShared ? (
-          <SharedHouseholdSections household={household} />
-        ) : (
-          <SharePanel householdId={householdId} />
-        )}
         {!isCurrent && (
           <ListRow
             icon="swap-horizontal"
@@ -65,12 +70,10 @@ const HouseholdScreen = ({ navigation, route }) => {
             onPress={() => dispatch(switchHousehold(householdId))}
           />
         )}
-        {isOwner && (
-          <ListRow
-            icon="create-outline"
-            title={t('households.rename')}
-            onPress={() => setIsRenaming(true)}
-          />
+        {household.isShared ? (
+          <SharedHouseholdSections household={household} />
+        ) : (
+          <SharePanel householdId={householdId} />
         )}
         {household.isShared ? (
           <EndMembershipButton household={household} />

@@ -7,7 +7,7 @@ import { receiveCollection, receiveSessionUpdates } from './remoteChanges';
 import { startSubscription } from './subscription';
 
 /** updatedAt is the time of the request, so a write can commit after one with a later value. */
-export const CURSOR_OVERLAP_MS = 5000;
+const CURSOR_OVERLAP_MS = 5000;
 
 /** Keeps one household's appliances, programs and sessions current. Returns the function that stops it. */
 export const subscribeToHousehold = (

@@ -6,6 +6,7 @@ import {
   selectAppliances,
   selectCurrentHousehold,
   selectHousehold,
+  selectHouseholds,
   selectUserId,
 } from '../../store/selectors';
 import {
@@ -18,6 +19,7 @@ import {
   uploadStarted,
 } from '../../store/syncSlice';
 import { callFunction } from '../backendService';
+import { loadAllSessions } from '../historyService';
 import { removeHouseholds, switchHousehold } from '../householdService';
 import { replaceWithLocalCopy } from '../localCopyService';
 import { receiveChanges } from './remoteChanges';
@@ -29,7 +31,8 @@ const receiveHousehold = household =>
 export const startUpload = household => (dispatch, getState) => {
   const state = getState();
   const householdId = household.id;
-  if (selectHousehold(state, householdId)?.isShared !== false) {
+  const isLocal = selectHousehold(state, householdId)?.isShared === false;
+  if (!isLocal || household.ownerId !== selectUserId(state)) {
     return;
   }
   const listChildren = collection =>
@@ -68,19 +71,43 @@ export const abortUpload = householdId => (dispatch, getState) => {
   dispatch(uploadAborted(householdId));
 };
 
-/** Adds a shared household that this device does not have, and shows it instead of an empty one. */
-export const addSharedHousehold = household => (dispatch, getState) => {
-  const current = selectCurrentHousehold(getState());
-  dispatch(
-    householdConnectionChanged({ householdId: household.id, isLeaving: false }),
-  );
-  dispatch(receiveHousehold(household));
-  const isCurrentEmpty =
-    !current.isShared && selectAppliances(getState(), current.id).length === 0;
-  if (isCurrentEmpty) {
-    dispatch(switchHousehold(household.id));
+const selectIsEmptyAndLocal = (state, householdId) =>
+  selectHousehold(state, householdId)?.isShared === false &&
+  selectAppliances(state, householdId).length === 0;
+
+/** The household that the app created by itself would sit beside a shared one of the same name. */
+const removeIfUnused = householdId => async (dispatch, getState) => {
+  const sessions = await dispatch(loadAllSessions(householdId));
+  if (sessions.length === 0 && selectIsEmptyAndLocal(getState(), householdId)) {
+    dispatch(removeHouseholds([householdId]));
   }
 };
+
+/** Adds a shared household that this device does not have, and shows it instead of an empty one. */
+export const addSharedHousehold =
+  household =>
+  (dispatch, getState, { i18n }) => {
+    const state = getState();
+    // The user may have signed out while the request was in flight.
+    if (!household.memberIds.includes(selectUserId(state))) {
+      return;
+    }
+    const householdId = household.id;
+    dispatch(householdConnectionChanged({ householdId, isLeaving: false }));
+    dispatch(receiveHousehold(household));
+
+    const previous = selectCurrentHousehold(state);
+    if (!selectIsEmptyAndLocal(state, previous.id)) {
+      return;
+    }
+    dispatch(switchHousehold(householdId));
+    const isDefault =
+      selectHouseholds(state).length === 1 &&
+      previous.name === i18n.t('households.defaultName');
+    if (isDefault) {
+      dispatch(removeIfUnused(previous.id)).catch(console.warn);
+    }
+  };
 
 /** Takes the server's copy of a household that lists the user as a member. */
 export const adoptHousehold = household => async (dispatch, getState) => {
@@ -96,9 +123,7 @@ export const adoptHousehold = household => async (dispatch, getState) => {
   } else {
     // A restored backup has the id of a household that was shared afterwards.
     await dispatch(replaceWithLocalCopy(household.id));
-    if (selectUserId(getState()) === selectUserId(state)) {
-      dispatch(addSharedHousehold(household));
-    }
+    dispatch(addSharedHousehold(household));
   }
 };
 

@@ -47,7 +47,9 @@ const writeEntry = (repository, entry) => (dispatch, getState) => {
 export const readServerCopy = (repository, document) =>
   repository
     .readDocument(document)
-    .catch(error => (isRejection(error) ? {} : Promise.reject(error)));
+    .catch(error =>
+      error.code === 'permission-denied' ? {} : Promise.reject(error),
+    );
 
 const dropEntry = (sentEntry, serverValue) => (dispatch, getState) => {
   const queue = selectQueue(getState());

@@ -25,6 +25,7 @@ import {
   setUpOwner,
   shareAsOwner,
   waitForStatus,
+  waitUntil,
   waitUntilSynced,
 } from './support/clients';
 
@@ -97,7 +98,7 @@ describe('sharing a household with history', () => {
       }
     });
     await shareAsOwner(owner, householdId);
-    await waitForStatus(owner, householdId, 'offline');
+    await waitUntil(() => !owner.platform.device.isConnected);
     return { owner, householdId };
   };
 

@@ -35,7 +35,7 @@ const listArchiveKeys = (client, householdId) =>
     key.includes(householdId),
   );
 
-test('a member who joins sees the appliances and the history, and is on the household', async () => {
+test('a member who joins is switched to the household, with its appliances and history', async () => {
   const { owner, member, householdId } = await setUpHousehold([
     buildCompletedSession(),
   ]);
@@ -47,6 +47,17 @@ test('a member who joins sees the appliances and the history, and is on the hous
   expect(await listSessions(member, householdId)).toEqual([
     buildCompletedSession({ householdId, startedBy: owner.user.uid }),
   ]);
+});
+
+test('joining removes the unused default household, but not one with history', async () => {
+  const { owner, member, householdId } = await setUpHousehold();
+
+  const other = await addMember(owner, householdId, {
+    sessions: [buildCompletedSession()],
+  });
+
+  expect(member.select(selectHouseholds)).toMatchObject([{ id: householdId }]);
+  expect(other.select(selectHouseholds)).toHaveLength(2);
 });
 
 test('a wrong invite code is refused and adds nothing', async () => {

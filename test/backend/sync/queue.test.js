@@ -109,7 +109,10 @@ describe('offline changes', () => {
     expect(member.select(selectAppliance, 'washer').name).toBe('Washer');
 
     member.dispatch(rejectionDismissed(householdId));
-    expect(member.select(selectSyncStatus, householdId)).toBe('synced');
+    await waitUntilSynced(householdId, member);
+    expect((await readServer(householdId, 'appliances/washer')).name).toBe(
+      'Washer',
+    );
   });
 });
 

@@ -52,7 +52,8 @@ const reconnectOnlineClients = () =>
 /**
  * Resolves to the first truthy result of `check`. When a write commits while a
  * listener attaches, the emulator can drop it or corrupt the gRPC stream, after
- * which the SDK waits a minute. A long wait therefore makes the clients reconnect.
+ * which the SDK waits a minute (https://github.com/firebase/firebase-tools/issues/8654).
+ * A long wait therefore makes the clients reconnect.
  */
 export const waitUntil = check => {
   let timer;
