@@ -11,7 +11,7 @@ import { startSyncConnection } from '../sync/syncConnection';
 import { observeStore } from './storeWorker';
 
 /** A background launch gets only a few seconds from the system. */
-const FLUSH_TIMEOUT_MS = 5000;
+export const FLUSH_TIMEOUT_MS = 5000;
 
 /** Synchronizes while the SDK's user is userId, whose changes the queue holds. */
 const followCredential = (runtime, userId) => {
