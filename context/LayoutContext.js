@@ -6,7 +6,7 @@ import { SIZES } from '../theme';
 import { useColors } from './ThemeContext';
 
 const LARGE_TEXT_SCALE = 1.3;
-const NARROW_WINDOW_WIDTH = 375;
+const NARROW_WINDOW_WIDTH = 360;
 const SHORT_WINDOW_HEIGHT = 480;
 
 const LayoutContext = createContext(null);

@@ -26,7 +26,6 @@ const startPreview = async () => {
     createBrowserPlatform({
       storage: await openStorage(query.get('fixture')),
       fakeNotifier,
-      fontScale: Number(query.get('fontScale') ?? 1),
     }),
   );
   runtime.i18n.on('languageChanged', language => {

@@ -20,12 +20,15 @@ const TAB_ICONS = {
 const TabItem = ({ name, isSelected, onPress }) => {
   const { t } = useTranslation();
   const colors = useColors();
-  const { isShort } = useLayout();
+  const { isNarrow, isShort } = useLayout();
   const color = isSelected ? 'onHeader' : 'onHeaderSecondary';
   const icon = isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`;
   return (
     <Touchable
       role="tab"
+      // The label has no room to grow, so iOS shows it enlarged on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={t(`tabs.${name}`)}
       aria-selected={isSelected}
       aria-label={t(`tabs.${name}`)}
       style={[styles.tab, isShort && styles.shortTab]}
@@ -40,8 +43,8 @@ const TabItem = ({ name, isSelected, onPress }) => {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}
-        style={styles.label}
+        maxFontSizeMultiplier={isNarrow ? 1 : 1.1}
+        style={isNarrow ? styles.narrowLabel : styles.label}
       >
         {t(`tabs.${name}`)}
       </AppText>
@@ -114,6 +117,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 3,
   },
   label: { fontSize: 12 },
+  narrowLabel: { fontSize: 11 },
 });
 
 export default TabBar;

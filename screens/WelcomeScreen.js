@@ -15,7 +15,7 @@ const WelcomeScreen = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { isNarrow, isShort } = useLayout();
-  const fullSize = isNarrow ? 220 : 320;
+  const fullSize = isNarrow ? 220 : 304;
   return (
     <PlainScreen isCovered={!useIsFocused()}>
       <View style={styles.intro}>

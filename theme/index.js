@@ -6,6 +6,7 @@ const SHARED_COLORS = {
   onHeaderButton: '#111D13',
   warningFill: '#F1C40F',
   onWarningFill: '#131313',
+  pressedOverlay: 'rgba(112, 151, 117, 0.25)',
   scrim: 'rgba(0, 0, 0, 0.6)',
   transparent: 'transparent',
 };

@@ -5,10 +5,10 @@ import { useSessionLabels } from '../../hooks/useSessionLabels';
 import { useTimerTexts } from '../../hooks/useTimerTexts';
 import { joinLabels } from '../../i18n/joinLabels';
 import { openSession } from '../../services/selectionService';
-import { RADIUS, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-import Touchable from '../common/Touchable';
+import SummaryButton from '../common/SummaryButton';
 import CardButton from '../home/CardButton';
 import { STATUS_COLORS } from '../timer/statusColors';
 import TimerSummary from '../timer/TimerSummary';
@@ -27,8 +27,8 @@ const ActiveSessionPanel = ({ appliance, session }) => {
   ];
   return (
     <View>
-      <Touchable
-        aria-label={spokenParts.filter(Boolean).join(', ')}
+      <SummaryButton
+        spokenParts={spokenParts}
         fill={STATUS_COLORS[texts.status].surface}
         style={styles.panel}
         onPress={() => dispatch(openSession(session.id))}
@@ -40,7 +40,7 @@ const ActiveSessionPanel = ({ appliance, session }) => {
           <Icon name="chevron-forward" size={16} color="textSecondary" />
         </View>
         <TimerSummary session={session} texts={texts} maxWidth={190} />
-      </Touchable>
+      </SummaryButton>
       <CardButton appliance={appliance} session={session} />
     </View>
   );
@@ -48,7 +48,6 @@ const ActiveSessionPanel = ({ appliance, session }) => {
 
 const styles = StyleSheet.create({
   panel: {
-    borderRadius: RADIUS.card,
     padding: SPACING.gutter,
     paddingRight: 78,
   },

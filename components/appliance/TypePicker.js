@@ -30,7 +30,7 @@ const TypePicker = ({ value, customIcon, onChange }) => {
           customIcon={type === 'custom' ? customIcon : null}
           size={56}
         />
-        <AppText variant={isSelected ? 'captionStrong' : 'caption'} isCentered>
+        <AppText variant="caption" isCentered>
           {t(`applianceTypes.${type}`)}
         </AppText>
       </Touchable>

@@ -40,7 +40,7 @@ const EmptyState = ({
         )}
       </View>
       {title && (
-        <AppText role="heading" aria-level={2} variant="title" isCentered>
+        <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
       )}

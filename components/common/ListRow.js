@@ -22,12 +22,13 @@ const ListRow = ({
   ...props
 }) => {
   const colors = useColors();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
+  const isValueBelow = isLargeText || isNarrow;
   const valueText = value && (
     <AppText
       variant={valueVariant}
       color={valueVariant === 'body' ? 'textSecondary' : 'text'}
-      style={!isLargeText && styles.value}
+      style={!isValueBelow && styles.value}
     >
       {value}
     </AppText>
@@ -43,9 +44,9 @@ const ListRow = ({
             {subtitle}
           </AppText>
         ) : null}
-        {isLargeText && valueText}
+        {isValueBelow && valueText}
       </View>
-      {!isLargeText && valueText}
+      {!isValueBelow && valueText}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-forward" size={18} color="textSecondary" />

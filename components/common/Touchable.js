@@ -25,6 +25,7 @@ const Touchable = ({
   onPress,
   disabled,
   style,
+  pressedStyle = styles.pressed,
   ...props
 }) => {
   const colors = useColors();
@@ -52,7 +53,7 @@ const Touchable = ({
       style={({ pressed }) => [
         { backgroundColor: colors[fill] },
         style,
-        pressed && styles.pressed,
+        pressed && pressedStyle,
         disabled && styles.disabled,
       ]}
       {...props}

@@ -1,20 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { openAppliance } from '../../services/selectionService';
-import { RADIUS } from '../../theme';
 import AppText from '../common/AppText';
-import Touchable from '../common/Touchable';
+import SummaryButton from '../common/SummaryButton';
 import ApplianceIllustration from '../illustrations/ApplianceIllustration';
 import { STATUS_COLORS } from '../timer/statusColors';
 
 export const CARD_PADDING = 14;
 
-/** The pressable surface of a card. A screen reader hears spokenParts as one sentence. */
+/** The pressable surface of a card. */
 const CardBody = ({ appliance, status, spokenParts, children }) => {
   const dispatch = useDispatch();
   return (
-    <Touchable
-      aria-label={[appliance.name, ...spokenParts].filter(Boolean).join(', ')}
+    <SummaryButton
+      spokenParts={[appliance.name, ...spokenParts]}
       fill={STATUS_COLORS[status].surface}
       style={styles.body}
       onPress={() => dispatch(openAppliance(appliance.id))}
@@ -31,15 +30,13 @@ const CardBody = ({ appliance, status, spokenParts, children }) => {
           isRunning={status === 'running'}
         />
       </View>
-    </Touchable>
+    </SummaryButton>
   );
 };
 
 const styles = StyleSheet.create({
   body: {
-    flexGrow: 1,
     minHeight: 196,
-    borderRadius: RADIUS.card,
     padding: CARD_PADDING,
     paddingBottom: 6,
   },

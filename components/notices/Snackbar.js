@@ -75,10 +75,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.row,
     paddingHorizontal: SPACING.gutter,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.gap,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.gap,
   },
-  message: { flex: 1, paddingVertical: 15 },
+  message: { flexGrow: 1, flexBasis: 150, paddingVertical: 15 },
 });
 
 export default Snackbar;

@@ -38,15 +38,12 @@ const getLocale = () => {
     languageTags: [...navigator.languages],
     uses24HourClock: !hour12,
     timeZone,
+    fontScale: Number(document.documentElement.dataset.fontScale ?? 1),
   };
 };
 
 /** The browser's stand-in for each entry of platform/index.js. */
-export const createBrowserPlatform = ({
-  storage,
-  fakeNotifier,
-  fontScale,
-}) => ({
+export const createBrowserPlatform = ({ storage, fakeNotifier }) => ({
   storage,
   createNotifier: fakeNotifier.createNotifier,
   lifecycle: {
@@ -66,7 +63,7 @@ export const createBrowserPlatform = ({
     },
   },
   deepLinks: { subscribe: () => () => {} },
-  locale: { getLocale: () => ({ ...getLocale(), fontScale }) },
+  locale: { getLocale },
   files,
   firebase: previewFirebase,
   systemIntegration: createFakeSystemIntegration(),

@@ -10,6 +10,17 @@
   font-family: DMSans-Bold;
   src: url('../../assets/fonts/DMSans-Bold.ttf');
 }
+/* A phone falls back to a bold system font for these scripts; a browser does not. */
+@font-face {
+  font-family: DMSans-Bold;
+  src: local('Noto Sans Devanagari Bold');
+  unicode-range: U+900-97F;
+}
+@font-face {
+  font-family: DMSans-Bold;
+  src: local('Noto Sans CJK JP Bold');
+  unicode-range: U+3000-9FFF;
+}
 @font-face {
   font-family: Ionicons;
   src: url('../../node_modules/@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');

@@ -12,6 +12,7 @@ import {
   actAndSettle,
   advanceClock,
   getCard,
+  getCardContent,
   getReminderMinutes,
   getTimer,
   goBackToTabs,
@@ -250,7 +251,7 @@ describe('washer to dryer', () => {
     await goBackToTabs();
 
     expect(getCard('Washer')).toHaveAccessibleName(/Idle/);
-    expect(getCard('Dryer')).toHaveTextContent(/1:10:00/);
+    expect(getCardContent('Dryer')).toHaveTextContent(/1:10:00/);
   });
 
   test('opens a dryer that was never started', async () => {
@@ -283,7 +284,7 @@ describe('a note', () => {
     await addNote('towels');
     await goBackToTabs();
 
-    expect(getCard('Washer')).toHaveTextContent(/towels/);
+    expect(getCardContent('Washer')).toHaveTextContent(/towels/);
   });
 
   test('is shown in reminders', async () => {

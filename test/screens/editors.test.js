@@ -8,7 +8,7 @@ import {
   START_MS,
 } from '../support/builders';
 import {
-  getCard,
+  getCardContent,
   getReminderMinutes,
   goBackToTabs,
   openCard,
@@ -193,7 +193,7 @@ describe('programs', () => {
       await changeProgram();
       await goBackToTabs();
 
-      expect(getCard('Washer')).toHaveTextContent(/1:00:00/);
+      expect(getCardContent('Washer')).toHaveTextContent(/1:00:00/);
     },
   );
 });

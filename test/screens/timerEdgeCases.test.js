@@ -12,6 +12,7 @@ import {
   actAndSettle,
   advanceClock,
   getCard,
+  getCardContent,
   getReminderMinutes,
   getTimer,
   goBackToTabs,
@@ -94,7 +95,7 @@ describe('killed 10 minutes into 60', () => {
   test('a relaunch at 25 shows 35:00 with three pending reminders', async () => {
     await relaunchApp({ closedForMs: 15 * MINUTE_MS });
 
-    expect(getCard('Washer')).toHaveTextContent(/35:00/);
+    expect(getCardContent('Washer')).toHaveTextContent(/35:00/);
     expect(getReminderMinutes()).toEqual([
       ['half', 30],
       ['fiveMin', 55],
@@ -128,7 +129,7 @@ describe('30 minutes, paused at 18 and relaunched 45 minutes later', () => {
   });
 
   test('still shows 12:00, without a finish time or reminders', () => {
-    expect(getCard('Washer')).toHaveTextContent(/12:00Paused$/);
+    expect(getCardContent('Washer')).toHaveTextContent(/12:00Paused$/);
     expect(getReminderMinutes()).toEqual([]);
   });
 

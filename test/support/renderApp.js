@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import App from '../../App';
 import { createFakePlatform } from '../fakes/fakePlatform';
 import { buildAppliance, START_MS } from './builders';
@@ -72,6 +78,14 @@ export const openTab = name => press(name, 'tab');
 /** Returns the card of the appliance called `name`. */
 export const getCard = name =>
   screen.getByRole('button', { name: new RegExp(`^${name}, `) });
+
+/** Returns everything that the card of the appliance called `name` shows. */
+export const getCardContent = name =>
+  screen
+    .getAllByTestId('summary')
+    .find(card =>
+      within(card).queryByRole('button', { name: new RegExp(`^${name}, `) }),
+    );
 
 export const openCard = name => press(new RegExp(`^${name}, `));
 

@@ -1,0 +1,3 @@
+import { DEVICE_SCENES } from './deviceScenes';
+
+export const SCENES = { ...DEVICE_SCENES };
