@@ -1,0 +1,88 @@
+import { parseInviteCode } from '../../../models/invite';
+import {
+  callAs,
+  createEmail,
+  createUser,
+  PASSWORD,
+} from '../../backend/support/emulators';
+import {
+  joinHousehold,
+  openSignIn,
+  pressButtons,
+  returnHome,
+  shareHousehold,
+  signInAsNewUser,
+  submitPassword,
+} from './accountSteps';
+import { pressControl, startCountdown } from './preview';
+
+const signInAndClearSnackbar = async page => {
+  await signInAsNewUser(page);
+  const snackbar = page.getByText(/^Signed in as/);
+  await snackbar.waitFor();
+  await snackbar.waitFor({ state: 'hidden' });
+};
+
+/** Only tells the app, since a browser that is really offline cannot load another language. */
+const reportOffline = page =>
+  page.evaluate(() => {
+    Object.defineProperty(navigator, 'onLine', { value: false });
+    window.dispatchEvent(new Event('offline'));
+  });
+
+const shareAsNewUser = async page => {
+  await signInAndClearSnackbar(page);
+  return shareHousehold(page);
+};
+
+const startTimerOffline = async page => {
+  await shareAsNewUser(page);
+  await returnHome(page);
+  await reportOffline(page);
+  await startCountdown(page, 'Washer', 45);
+  await pressButtons(page, 'Back', 'Back');
+};
+
+/** The screens and states of accounts and shared households, by name. They need the emulators. */
+export const ACCOUNT_SCENES = {
+  'sign-in': page => openSignIn(page, ''),
+  'sign-in-code': async page => {
+    await openSignIn(page, createEmail());
+    await pressControl(page, 'Email me a code');
+    await page.getByLabel('6-digit code').waitFor();
+  },
+  'sign-in-password-error': async page => {
+    await openSignIn(page, createEmail());
+    await pressControl(page, 'Use a password instead');
+    await submitPassword(page, PASSWORD, 'Sign in');
+    await page.getByRole('alert').waitFor();
+  },
+  'sign-in-verify': async page => {
+    await openSignIn(page, createEmail());
+    await pressButtons(page, 'Use a password instead', 'Create account');
+    await submitPassword(page, PASSWORD, 'Create account');
+    await page.getByText('I opened the link').waitFor();
+  },
+  'household-join-error': async page => {
+    await signInAndClearSnackbar(page);
+    await joinHousehold(page, 'ACEF-3467');
+    await page.getByRole('alert').waitFor();
+  },
+  'household-invite': async page => {
+    const code = parseInviteCode(await shareAsNewUser(page));
+    const member = await createUser();
+    await callAs(member, 'joinHousehold', { code, displayName: 'Ben' });
+    await page.getByText('Ben', { exact: true }).waitFor();
+    await page.getByText('Copy', { exact: true }).waitFor();
+  },
+  'home-offline': startTimerOffline,
+  'account-sign-out': async page => {
+    await startTimerOffline(page);
+    await pressControl(page, 'Settings', 'tab');
+    await pressControl(page, 'Sign out');
+  },
+  'account-delete': async page => {
+    await shareAsNewUser(page);
+    await pressButtons(page, 'Back', 'Back', 'Delete account');
+  },
+};
