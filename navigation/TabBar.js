@@ -98,7 +98,11 @@ const TabBar = ({ state, navigation, insets }) => {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
   tab: {
-    flex: 1,
+    // A long label takes room from the others instead of being cut.
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
+    paddingHorizontal: 4,
     minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',

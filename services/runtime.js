@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import once from 'lodash/once';
 import { createI18n } from '../i18n';
 import { createFormatters } from '../i18n/formatters';
 import { findLocale } from '../i18n/languages';
@@ -14,10 +15,7 @@ import { handleDeepLink } from './selectionService';
 import { createStateStorage } from './stateStorage';
 import { startArchiveWorker } from './workers/archiveWorker';
 import { startDeviceWorker } from './workers/deviceWorker';
-import {
-  applyPreferredLanguage,
-  startLanguageWorker,
-} from './workers/languageWorker';
+import { startLanguageWorker } from './workers/languageWorker';
 import { startReminderWorker } from './workers/reminderWorker';
 import { startShareWorker } from './workers/shareWorker';
 import { startStorageWorker } from './workers/storageWorker';
@@ -26,7 +24,6 @@ import { startSystemWorker } from './workers/systemWorker';
 
 /** Started once the stored state is loaded. Each takes the runtime and returns { flush, stop }. */
 const WORKER_STARTERS = [
-  startLanguageWorker,
   startReminderWorker,
   startArchiveWorker,
   startSyncWorker,
@@ -82,6 +79,12 @@ export const createRuntime = platform => {
   );
   let launchPromise = null;
 
+  // Started no earlier than it must be, so that a launch loads only the stored language.
+  const getLanguageWorker = once(() => {
+    workers.push(startLanguageWorker(runtime));
+    return workers.at(-1);
+  });
+
   const loadAndStart = async () => {
     store.dispatch(deviceChanged({ launchStatus: 'loading' }));
     try {
@@ -90,13 +93,13 @@ export const createRuntime = platform => {
       if (!(error instanceof StoredDataError)) {
         throw error;
       }
-      await applyPreferredLanguage(runtime);
+      await getLanguageWorker().flush();
       store.dispatch(deviceChanged({ launchStatus: error.reason }));
       launchPromise = null;
       return false;
     }
     workers.push(await startStorageWorker(store, stateStorage));
-    await applyPreferredLanguage(runtime);
+    await getLanguageWorker().flush();
     store.dispatch(ensureHousehold());
     workers.push(...WORKER_STARTERS.map(startWorker => startWorker(runtime)));
     store.dispatch(deviceChanged({ launchStatus: 'ready' }));

@@ -9,13 +9,10 @@ const initialState = {
   displayName: null,
 };
 
-export const accountStateSchema = v.optional(
-  v.object({
-    email: v.nullable(v.string()),
-    displayName: v.nullable(nameSchema),
-  }),
-  initialState,
-);
+export const accountStateSchema = v.object({
+  email: v.nullable(v.string()),
+  displayName: v.nullable(nameSchema),
+});
 
 const accountSlice = createSlice({
   name: 'account',

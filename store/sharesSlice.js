@@ -27,13 +27,10 @@ const initialState = {
   revocations: {},
 };
 
-export const sharesStateSchema = v.optional(
-  v.object({
-    links: v.record(idSchema, linkSchema),
-    revocations: v.record(idSchema, idSchema),
-  }),
-  initialState,
-);
+export const sharesStateSchema = v.object({
+  links: v.record(idSchema, linkSchema),
+  revocations: v.record(idSchema, idSchema),
+});
 
 const queueRevocation = (state, { sessionId, shareId }) => {
   delete state.links[sessionId];

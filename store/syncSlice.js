@@ -35,32 +35,29 @@ const initialState = {
   notices: [],
 };
 
-export const syncStateSchema = v.optional(
-  v.object({
-    queue: v.array(
-      v.variant('collection', [
-        createEntrySchema('households', householdSchema),
-        createEntrySchema('appliances', applianceSchema),
-        createEntrySchema('programs', programSchema),
-        createEntrySchema('sessions', sessionOrTombstoneSchema),
-      ]),
-    ),
-    cursors: v.record(idSchema, timestampSchema),
-    uploads: v.record(
-      idSchema,
-      v.object({ createdAt: timestampSchema, id: v.string() }),
-    ),
-    shareRequests: v.record(idSchema, idSchema),
-    rejections: v.record(idSchema, v.boolean()),
-    notices: v.array(
-      v.object({
-        kind: v.picklist(['removed', 'deleted', 'replaced']),
-        name: nameSchema,
-      }),
-    ),
-  }),
-  initialState,
-);
+export const syncStateSchema = v.object({
+  queue: v.array(
+    v.variant('collection', [
+      createEntrySchema('households', householdSchema),
+      createEntrySchema('appliances', applianceSchema),
+      createEntrySchema('programs', programSchema),
+      createEntrySchema('sessions', sessionOrTombstoneSchema),
+    ]),
+  ),
+  cursors: v.record(idSchema, timestampSchema),
+  uploads: v.record(
+    idSchema,
+    v.object({ createdAt: timestampSchema, id: v.string() }),
+  ),
+  shareRequests: v.record(idSchema, idSchema),
+  rejections: v.record(idSchema, v.boolean()),
+  notices: v.array(
+    v.object({
+      kind: v.picklist(['removed', 'deleted', 'replaced']),
+      name: nameSchema,
+    }),
+  ),
+});
 
 const clearHousehold = (state, householdId) => {
   state.queue = state.queue.filter(entry => entry.householdId !== householdId);

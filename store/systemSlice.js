@@ -5,16 +5,13 @@ import { idSchema, timestampSchema } from '../models/schemas';
 
 export const systemStateSchema = v.object({
   // Kept until the command expires, so that a repeated delivery gets the same answer and no effect.
-  commandResults: v.optional(
-    v.array(
-      v.object({
-        commandId: idSchema,
-        expiresAtMs: timestampSchema,
-        isApplied: v.boolean(),
-        message: v.string(),
-      }),
-    ),
-    [],
+  commandResults: v.array(
+    v.object({
+      commandId: idSchema,
+      expiresAtMs: timestampSchema,
+      isApplied: v.boolean(),
+      message: v.string(),
+    }),
   ),
 });
 

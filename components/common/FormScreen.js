@@ -1,7 +1,10 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
 import { useLayout } from '../../context/LayoutContext';
+import { snackbarDismissed } from '../../store/noticesSlice';
 import { SIZES, SPACING } from '../../theme';
 import ConfirmDialog from './ConfirmDialog';
 import PillButton from './PillButton';
@@ -13,6 +16,13 @@ const FormScreen = ({ form, onSave, children, ...headerProps }) => {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { isShort } = useLayout();
+  const dispatch = useDispatch();
+
+  // A snackbar from the previous screen would cover Save with its Undo.
+  useEffect(() => {
+    dispatch(snackbarDismissed());
+  }, [dispatch]);
+
   const saveButton = (
     <PillButton ignoresDoubleTap label={t('common.save')} onPress={onSave} />
   );

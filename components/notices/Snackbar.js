@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.gap,
   },
-  message: { flexGrow: 1, flexBasis: 150, paddingVertical: 15 },
+  message: { flexGrow: 1, minWidth: 0, flexBasis: 150, paddingVertical: 15 },
 });
 
 export default Snackbar;

@@ -8,7 +8,7 @@ const selectPreferredLanguage = ({ device, settings }) =>
     ? settings.language
     : findBestLanguage(device.languageTags);
 
-export const applyPreferredLanguage = async ({ i18n, store }) => {
+const applyPreferredLanguage = async ({ i18n, store }) => {
   const language = selectPreferredLanguage(store.getState());
   if (language !== store.getState().device.language) {
     await loadLanguage(i18n, language);

@@ -9,26 +9,13 @@ import {
   joinHousehold,
   openSignIn,
   pressButtons,
+  reportOffline,
   returnHome,
   shareHousehold,
-  signInAsNewUser,
+  signInAndClearSnackbar,
   submitPassword,
 } from './accountSteps';
 import { pressControl, startCountdown } from './preview';
-
-const signInAndClearSnackbar = async page => {
-  await signInAsNewUser(page);
-  const snackbar = page.getByText(/^Signed in as/);
-  await snackbar.waitFor();
-  await snackbar.waitFor({ state: 'hidden' });
-};
-
-/** Only tells the app, since a browser that is really offline cannot load another language. */
-const reportOffline = page =>
-  page.evaluate(() => {
-    Object.defineProperty(navigator, 'onLine', { value: false });
-    window.dispatchEvent(new Event('offline'));
-  });
 
 const shareAsNewUser = async page => {
   await signInAndClearSnackbar(page);

@@ -72,3 +72,17 @@ export const joinHousehold = async (page, code) => {
   await fillField(page, 'Your name', 'Ben');
   await pressControl(page, 'Join');
 };
+
+export const signInAndClearSnackbar = async page => {
+  await signInAsNewUser(page);
+  const snackbar = page.getByText(/^Signed in as/);
+  await snackbar.waitFor();
+  await snackbar.waitFor({ state: 'hidden' });
+};
+
+/** Only tells the app, since a browser that is really offline cannot load another language. */
+export const reportOffline = page =>
+  page.evaluate(() => {
+    Object.defineProperty(navigator, 'onLine', { value: false });
+    window.dispatchEvent(new Event('offline'));
+  });
