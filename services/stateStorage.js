@@ -1,5 +1,9 @@
 import { StoredDataError } from '../models/storedData';
-import { parseStoredState, STATE_KEY } from '../store/storedState';
+import {
+  parseStoredState,
+  serializeStoredState,
+  STATE_KEY,
+} from '../store/storedState';
 import {
   createRetryingTask,
   PERSISTENT_FAILURE_COUNT,
@@ -14,7 +18,7 @@ export const createStateStorage = ({ storage, onFailingChange }) => {
   let latestState;
 
   const writeTask = createRetryingTask({
-    run: () => storage.setItem(STATE_KEY, JSON.stringify(latestState)),
+    run: () => storage.setItem(STATE_KEY, serializeStoredState(latestState)),
     onSettled: failureCount =>
       onFailingChange(failureCount >= PERSISTENT_FAILURE_COUNT),
   });

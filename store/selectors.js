@@ -6,17 +6,24 @@ import { isActive } from '../models/session';
 
 const selectArgument = (state, argument) => argument;
 
-export const selectSettings = state => state.settings;
+// An id from a deep link can be "constructor", which every object inherits.
+const createEntitySelector =
+  collection =>
+  ({ entities }, id) =>
+    Object.hasOwn(entities[collection], id)
+      ? entities[collection][id]
+      : undefined;
+
 export const selectUserId = state => state.settings.userId;
 export const selectHouseholdsById = state => state.entities.households;
 export const selectAppliancesById = state => state.entities.appliances;
 export const selectProgramsById = state => state.entities.programs;
 export const selectSessionsById = state => state.entities.sessions;
 
-export const selectHousehold = (state, id) => state.entities.households[id];
-export const selectAppliance = (state, id) => state.entities.appliances[id];
-export const selectProgram = (state, id) => state.entities.programs[id];
-export const selectSession = (state, id) => state.entities.sessions[id];
+export const selectHousehold = createEntitySelector('households');
+export const selectAppliance = createEntitySelector('appliances');
+export const selectProgram = createEntitySelector('programs');
+export const selectSession = createEntitySelector('sessions');
 
 export const selectHouseholds = createSelector(selectHouseholdsById, byId =>
   sortBy(byId, ['createdAt', 'id']),

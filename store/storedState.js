@@ -23,6 +23,8 @@ const SLICE_SCHEMAS = {
 
 export const STORED_SLICES = Object.keys(SLICE_SCHEMAS);
 
+const slicesSchema = v.object(SLICE_SCHEMAS);
+
 const versionSchema = v.object({
   _persist: v.object({ version: v.pipe(v.number(), v.minValue(1)) }),
 });
@@ -33,5 +35,11 @@ export const parseStoredState = text => {
   if (version > FORMAT_VERSION) {
     throw new StoredDataError('newer', STATE_KEY);
   }
-  return parseStoredValue(STATE_KEY, text, v.object(SLICE_SCHEMAS));
+  return parseStoredValue(STATE_KEY, text, slicesSchema);
+};
+
+/** Throws a ValiError for a state that parseStoredState would reject, so that it never replaces a readable one. */
+export const serializeStoredState = state => {
+  v.assert(slicesSchema, state);
+  return JSON.stringify(state);
 };
