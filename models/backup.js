@@ -1,3 +1,4 @@
+/* global TextEncoder */
 import countBy from 'lodash/countBy';
 import * as v from 'valibot';
 import {
@@ -11,11 +12,11 @@ import {
 import { getArchiveMonth, isActive } from './session';
 
 const BACKUP_FORMAT = 'appliance-timer-backup';
-export const BACKUP_VERSION = 1;
-export const MAX_BACKUP_BYTES = 50 * 1000 * 1000;
+const BACKUP_VERSION = 1;
+const MAX_BACKUP_BYTES = 50 * 1000 * 1000;
 
 /** More would make one archived month too large for Android to read back. */
-export const MAX_SESSIONS_PER_MONTH = 3000;
+const MAX_SESSIONS_PER_MONTH = 3000;
 
 /** reason names a translation under `backup.errors`. */
 export class BackupError extends Error {
@@ -35,13 +36,17 @@ export const checkBackupSize = sizeBytes => {
   }
 };
 
-export const serializeBackup = (households, nowMs) =>
-  JSON.stringify({
+/** Returns the text of the file, or throws a BackupError if it is too large to restore. */
+export const serializeBackup = (households, nowMs) => {
+  const text = JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     createdAt: nowMs,
     households,
   });
+  checkBackupSize(new TextEncoder().encode(text).length);
+  return text;
+};
 
 const backupSchema = v.object({
   version: v.literal(BACKUP_VERSION),

@@ -39,12 +39,12 @@ export const createBackup =
       onProgress,
       ({ id }, reportProgress) => dispatch(exportHousehold(id, reportProgress)),
     );
+    // The user must not rely on a file that a restore would refuse.
+    checkHouseholds(households);
     const nowMs = Date.now();
-    const text = serializeBackup(households, nowMs);
-    checkBackupSize(text.length);
     return platform.files.saveFile({
       name: `appliance-timer-${lightFormat(nowMs, 'yyyy-MM-dd')}.json`,
-      text,
+      text: serializeBackup(households, nowMs),
     });
   };
 

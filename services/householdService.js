@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { createLocalHousehold } from '../models/household';
 import {
+  archiveRemoved,
   buildDeleteChange,
   buildSaveChange,
   changesCommitted,
@@ -55,6 +56,18 @@ export const removeHouseholds = householdIds => (dispatch, getState) => {
   dispatch(ensureHousehold(householdIds));
   dispatch(changesCommitted({ changes }));
 };
+
+/** Erases the archive of a removed household, unless the household has returned by then. */
+export const removeObsoleteArchive =
+  householdId =>
+  async (dispatch, getState, { archive, saveState }) => {
+    // A kill before the save would otherwise revive the household without its history.
+    await saveState();
+    if (getState().entities.obsoleteArchiveIds.includes(householdId)) {
+      await archive.removeHousehold(householdId);
+      dispatch(archiveRemoved(householdId));
+    }
+  };
 
 /** Deletes a local household. memberService has deleteSharedHousehold. */
 export const deleteHousehold = householdId => removeHouseholds([householdId]);

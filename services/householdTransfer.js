@@ -7,11 +7,13 @@ import {
   sessionsImported,
 } from '../store/entitiesSlice';
 import {
+  selectActiveSession,
   selectAppliances,
   selectHousehold,
   selectProgramsById,
 } from '../store/selectors';
 import { loadAllSessions } from './historyService';
+import { removeObsoleteArchive } from './householdService';
 
 /** Resolves to the household's data (see models/householdCopy), without account or link. */
 export const exportHousehold =
@@ -21,6 +23,10 @@ export const exportHousehold =
     const appliances = selectAppliances(state, householdId);
     const hasAppliance = ({ applianceId }) =>
       appliances.some(({ id }) => id === applianceId);
+    // Leaves out the earlier of two concurrent starts, which no server would cancel in a copy.
+    const isExported = session =>
+      isTerminal(session) ||
+      session.id === selectActiveSession(state, session.applianceId)?.id;
     const sessions = await dispatch(loadAllSessions(householdId, onProgress));
     return {
       id: householdId,
@@ -28,11 +34,27 @@ export const exportHousehold =
       createdAt,
       appliances,
       programs: Object.values(selectProgramsById(state)).filter(hasAppliance),
-      sessions: sessions
-        .filter(session => isTerminal(session) || hasAppliance(session))
-        .map(toLocalSession),
+      sessions: sessions.filter(isExported).map(toLocalSession),
     };
   };
+
+const writeHistory = async (archive, householdId, sessions, onProgress) => {
+  // A root state that was set aside as corrupt leaves its archives, which must stay.
+  const earlierMonths = Object.keys(await archive.readIndex(householdId));
+  let writtenCount = 0;
+  try {
+    await archive.writeSessions(householdId, sessions, sessionCount => {
+      writtenCount += sessionCount;
+      onProgress?.(writtenCount / sessions.length);
+    });
+  } catch (error) {
+    // On a full disk, the months written so far would keep timers from being saved.
+    if (earlierMonths.length === 0) {
+      await archive.removeHousehold(householdId);
+    }
+    throw error;
+  }
+};
 
 /**
  * Adds household data, whose ids must be unused, as a local household. Its
@@ -43,11 +65,8 @@ export const importHousehold =
   async (dispatch, getState, { archive, saveState }) => {
     const localSessions = sessions.map(toLocalSession);
     const history = localSessions.filter(isTerminal);
-    let writtenCount = 0;
-    await archive.writeSessions(id, history, sessionCount => {
-      writtenCount += sessionCount;
-      onProgress?.(writtenCount / history.length);
-    });
+    await dispatch(removeObsoleteArchive(id));
+    await writeHistory(archive, id, history, onProgress);
 
     const entities = {
       households: [createLocalHousehold({ id, name, nowMs: createdAt })],

@@ -5,7 +5,7 @@ import {
   selectHouseholdConnection,
   selectOwnedSyncedHouseholds,
 } from '../store/syncSelectors';
-import { removeHouseholds } from './householdService';
+import { removeHouseholds, removeObsoleteArchive } from './householdService';
 import { exportHousehold, importHousehold } from './householdTransfer';
 
 /** Saves a local copy of a household, with new ids, and resolves to the copy's id. */
@@ -34,12 +34,9 @@ export const copyOwnedHouseholds =
   };
 
 /** Moves a local household to new ids, because the server already uses its id. Resolves to the new one. */
-export const replaceWithLocalCopy =
-  householdId =>
-  async (dispatch, getState, { archive, saveState }) => {
-    const copyId = await dispatch(copyHousehold(householdId));
-    dispatch(removeHouseholds([householdId]));
-    await saveState();
-    await archive.removeHousehold(householdId);
-    return copyId;
-  };
+export const replaceWithLocalCopy = householdId => async dispatch => {
+  const copyId = await dispatch(copyHousehold(householdId));
+  dispatch(removeHouseholds([householdId]));
+  await dispatch(removeObsoleteArchive(householdId));
+  return copyId;
+};

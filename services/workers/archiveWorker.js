@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import { getArchiveMonth, isActive } from '../../models/session';
-import { archiveRemoved, sessionsArchived } from '../../store/entitiesSlice';
+import { sessionsArchived } from '../../store/entitiesSlice';
 import { selectIsUploading, selectQueue } from '../../store/syncSelectors';
+import { removeObsoleteArchive } from '../householdService';
 import { startStoreWorker } from './storeWorker';
 
 /** The root state is rewritten on every change, so it holds at most this many ended sessions. */
@@ -27,10 +28,7 @@ export const startArchiveWorker = ({ archive, saveState, store }) => {
 
   const removeObsoleteArchives = async () => {
     for (const householdId of store.getState().entities.obsoleteArchiveIds) {
-      // A kill before the save would otherwise revive the household without its history.
-      await saveState();
-      await archive.removeHousehold(householdId);
-      store.dispatch(archiveRemoved(householdId));
+      await store.dispatch(removeObsoleteArchive(householdId));
     }
   };
 

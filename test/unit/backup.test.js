@@ -1,5 +1,6 @@
 import fs from 'fs';
 import times from 'lodash/times';
+import { serializeBackup } from '../../models/backup';
 import {
   createBackup,
   readBackup,
@@ -12,6 +13,7 @@ import {
   buildCompletedSession,
   buildHousehold,
   buildSession,
+  DAY_MS,
   START_MS,
 } from '../support/builders';
 import { launchRuntime } from '../support/launchRuntime';
@@ -36,6 +38,11 @@ const restoreAndExport = async (text, runtime) => {
   await dispatch(restoreHouseholds((await readText(text, runtime)).households));
   return dispatch(exportHousehold(selectCurrentHousehold(getState()).id));
 };
+
+const buildOversizedMonth = () =>
+  times(3001, index =>
+    buildCompletedSession({ id: `s${index}`, startedAt: START_MS }),
+  );
 
 const reverseKeys = (key, value) =>
   value?.constructor === Object
@@ -97,6 +104,79 @@ test('a backup holds no shared household and no link', async () => {
   expect(text).not.toContain('secretShareId');
 });
 
+test('the size limit of a backup counts UTF-8 bytes', () => {
+  const households = [{ name: '洗'.repeat(17 * 1000 * 1000) }];
+
+  expect(() => serializeBackup(households, START_MS)).toThrow(/tooLarge/);
+});
+
+test('a backup that a restore would refuse is not saved', async () => {
+  const { platform, store } = await launchRuntime({
+    data: { appliances: [buildAppliance()], sessions: buildOversizedMonth() },
+  });
+
+  await expect(store.dispatch(createBackup())).rejects.toMatchObject({
+    reason: 'tooManySessions',
+  });
+  expect(platform.device.savedFiles).toEqual([]);
+});
+
+test('an export keeps only the later of two concurrent starts', async () => {
+  const later = buildSession({ id: 'later', startedAt: START_MS + 1 });
+  const { store } = await launchRuntime({
+    data: {
+      households: [buildHousehold({ isShared: true })],
+      appliances: [buildAppliance()],
+      sessions: [buildSession(), later],
+    },
+  });
+
+  const { sessions } = await store.dispatch(exportHousehold('home'));
+
+  expect(sessions).toEqual([later]);
+});
+
+describe('a restore that fails on a full disk', () => {
+  const [household] = FIXTURE.households;
+  const history = [0, 40].map(dayCount =>
+    buildCompletedSession({
+      id: `s${dayCount}`,
+      householdId: household.id,
+      startedAt: START_MS + dayCount * DAY_MS,
+    }),
+  );
+
+  const restoreUntilFailure = async ({ platform, store }) => {
+    platform.storage.hooks.beforeWrite = key =>
+      key.endsWith(':2027-02') && Promise.reject(new Error('disk full'));
+    await expect(
+      store.dispatch(restoreHouseholds([{ ...household, sessions: history }])),
+    ).rejects.toThrow('disk full');
+  };
+
+  test('frees the storage that it took', async () => {
+    const runtime = await launchRuntime();
+
+    await restoreUntilFailure(runtime);
+
+    expect(await runtime.platform.storage.getAllKeys()).toEqual([
+      'persist:root',
+    ]);
+  });
+
+  test('keeps an archive whose root state was set aside', async () => {
+    const runtime = await launchRuntime();
+    const earlier = { ...history[0], id: 'earlier' };
+    await runtime.archive.writeSessions(household.id, [earlier]);
+
+    await restoreUntilFailure(runtime);
+
+    expect(
+      await runtime.archive.readMonth(household.id, '2027-01'),
+    ).toContainEqual(earlier);
+  });
+});
+
 test.each([
   ['an empty file', '', 'truncated'],
   ['plain text', 'Dear diary', 'foreign'],
@@ -120,11 +200,7 @@ test.each([
   ],
   [
     '3,001 sessions in one month',
-    changeHousehold({
-      sessions: times(3001, index =>
-        buildCompletedSession({ id: `s${index}`, startedAt: START_MS }),
-      ),
-    }),
+    changeHousehold({ sessions: buildOversizedMonth() }),
     'tooManySessions',
   ],
 ])('rejects %s', async (name, text, reason) => {

@@ -6,11 +6,13 @@ import {
 } from '../../services/backupService';
 import { loadAllSessions, loadHistory } from '../../services/historyService';
 import { deleteHousehold } from '../../services/householdService';
+import { exportHousehold } from '../../services/householdTransfer';
 import { deleteSession, finishSession } from '../../services/sessionService';
 import { startSession } from '../../services/startService';
 import { MAX_RECENT_SESSIONS } from '../../services/workers/archiveWorker';
 import { snackbarDismissed } from '../../store/noticesSlice';
 import { selectHousehold } from '../../store/selectors';
+import { settingsChanged } from '../../store/settingsSlice';
 import { createFakePlatform } from '../fakes/fakePlatform';
 import { createFakeStorage } from '../fakes/fakeStorage';
 import {
@@ -18,6 +20,7 @@ import {
   buildCompletedSession,
   buildSession,
   DAY_MS,
+  SECOND_MS,
   START_MS,
 } from '../support/builders';
 import { launchRuntime, relaunchRuntime } from '../support/launchRuntime';
@@ -141,6 +144,26 @@ describe('a kill between any two writes', () => {
   });
 });
 
+describe('a state that the next launch would reject', () => {
+  let runtime;
+  beforeEach(async () => {
+    runtime = await launchWithHistory([buildSession()]);
+    runtime.store.dispatch(settingsChanged({ householdId: undefined }));
+    await jest.advanceTimersByTimeAsync(5000);
+  });
+
+  test('does not replace the stored state', async () => {
+    const relaunched = await relaunchRuntime(runtime);
+
+    expect(relaunched.store.getState().device.launchStatus).toBe('ready');
+    expect(await loadSessionIds(relaunched)).toEqual(['session']);
+  });
+
+  test('is reported as a failing save', () => {
+    expect(runtime.store.getState().device.isSaveFailing).toBe(true);
+  });
+});
+
 test('a launch reads no archived month', async () => {
   const runtime = await launchWithHistory();
   runtime.platform.storage.readKeys.length = 0;
@@ -157,6 +180,22 @@ test('deleting a household removes its archive from storage', async () => {
   await runtime.flush();
 
   expect(await runtime.platform.storage.getAllKeys()).toEqual(['persist:root']);
+});
+
+test('a pending removal of an archive spares the household that is restored meanwhile', async () => {
+  const runtime = await launchWithHistory();
+  const { dispatch } = runtime.store;
+  const data = await dispatch(exportHousehold('home'));
+  runtime.platform.storage.hooks.beforeWrite = key =>
+    key === 'persist:root' &&
+    new Promise(resolve => setTimeout(resolve, SECOND_MS));
+
+  dispatch(deleteHousehold('home'));
+  const restore = dispatch(restoreHouseholds([data]));
+  await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+  await restore;
+
+  expect(await loadSessionIds(runtime)).toEqual(['old0', 'old1', 'old2']);
 });
 
 test('the root state keeps a bounded number of ended sessions', async () => {
