@@ -4,6 +4,11 @@ const MAX_RETRY_DELAY_MS = 30000;
 /** A single failure is usually transient; from this count on, the user is told. */
 export const PERSISTENT_FAILURE_COUNT = 3;
 
+/** The jitter keeps devices that failed together from retrying together. */
+const getRetryDelayMs = failureCount =>
+  Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS) *
+  (1 - Math.random() / 2);
+
 /**
  * Runs `run` one call at a time, merges requests that arrive meanwhile, and
  * retries a failed call with capped backoff. onSettled receives the number of
@@ -27,13 +32,9 @@ export const createRetryingTask = ({ run, onSettled }) => {
       failureCount = 0;
     } catch (error) {
       console.warn(error);
-      const delayMs = FIRST_RETRY_DELAY_MS * 2 ** failureCount;
       failureCount += 1;
       if (!isStopped) {
-        retryTimer = setTimeout(
-          requestRun,
-          Math.min(delayMs, MAX_RETRY_DELAY_MS),
-        );
+        retryTimer = setTimeout(requestRun, getRetryDelayMs(failureCount));
       }
     }
     onSettled?.(failureCount);
