@@ -91,12 +91,13 @@ export const revokeLink = session => (dispatch, getState) => {
   }
 };
 
-/** Resolves to null if the server refuses the request, since repeating it cannot succeed. */
+/** Resolves to null if the function refuses the request, since repeating it cannot succeed. */
 const callUnlessRejected = (name, data) => async dispatch => {
   try {
     return await dispatch(callFunction(name, data));
   } catch (error) {
-    if (!isRejection(error)) {
+    // An HTTP 403 or 404 from a gateway has the same codes, but no reason.
+    if (!isRejection(error) || !error.details?.reason) {
       throw error;
     }
     console.warn(error);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
+import { parseSessions } from '../../models/backup';
 import { buildReminderPlan } from '../../models/reminderPlan';
 import { isActive } from '../../models/session';
 import { getDisplaySec, getTimeAtElapsed } from '../../models/sessionTime';
@@ -128,6 +129,11 @@ test('no duration or displayed time is negative', () =>
       ).toBeGreaterThanOrEqual(activeSinceMs);
       expect(getDisplaySec(session, Date.now())).toBeGreaterThanOrEqual(0);
     }),
+  ));
+
+test('every session passes the validation of a restore', () =>
+  checkAfterEachStep(({ sessions }) =>
+    expect(parseSessions(sessions)).toEqual(sessions),
   ));
 
 test('the pending reminders equal the plan', () =>
