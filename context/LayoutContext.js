@@ -27,6 +27,7 @@ export const LayoutProvider = ({ children }) => {
   const layout = useMemo(
     () => ({
       width,
+      height,
       fontScale,
       // A phone in landscape is wide enough for two panes, but too short.
       isTwoPane:

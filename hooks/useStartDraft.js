@@ -1,12 +1,29 @@
 import { useSelector } from 'react-redux';
 import { parseDuration, toDurationFields } from '../models/input';
-import { selectLastTimer, selectPrograms } from '../store/selectors';
+import {
+  selectIsOwner,
+  selectLastTimer,
+  selectPrograms,
+} from '../store/selectors';
+import { draftChanged } from '../store/uiSlice';
 import { useDraft } from './useDraft';
 
 const DEFAULT_COUNTDOWN_MIN = 30;
 
-const getDefaultKind = lastTimer => {
-  if (!lastTimer || lastTimer.program) {
+const getDraftKey = applianceId => `start:${applianceId}`;
+
+/** Returns the action that makes `program` the choice of its appliance's start panel. */
+export const chooseProgram = ({ id, applianceId }) =>
+  draftChanged({
+    key: getDraftKey(applianceId),
+    fields: { kind: 'program', programId: id },
+  });
+
+const getDefaultKind = (lastTimer, hasProgramChoices) => {
+  if (!lastTimer) {
+    return hasProgramChoices ? 'program' : 'countdown';
+  }
+  if (lastTimer.program) {
     return 'program';
   }
   return lastTimer.durationMin === null ? 'measure' : 'countdown';
@@ -27,15 +44,19 @@ const resolveTimer = (draft, program) => {
 };
 
 /** The start panel's unsaved choices, which default to the appliance's last timer. */
-export const useStartDraft = applianceId => {
+export const useStartDraft = appliance => {
+  const applianceId = appliance.id;
   const programs = useSelector(state => selectPrograms(state, applianceId));
   const lastTimer = useSelector(state => selectLastTimer(state, applianceId));
-  const kind = getDefaultKind(lastTimer);
-  const [draft, changeDraft, clearDraft] = useDraft(`start:${applianceId}`, {
+  const canSuggest =
+    useSelector(state => selectIsOwner(state, appliance.householdId)) &&
+    appliance.type !== 'custom';
+  const kind = getDefaultKind(lastTimer, canSuggest || programs.length > 0);
+  const [draft, changeDraft, clearDraft] = useDraft(getDraftKey(applianceId), {
     kind,
     programId: lastTimer?.program?.id,
     ...toDurationFields(
-      kind === 'countdown' ? lastTimer.durationMin : DEFAULT_COUNTDOWN_MIN,
+      (kind === 'countdown' && lastTimer?.durationMin) || DEFAULT_COUNTDOWN_MIN,
     ),
     backdateMin: 0,
     note: null,
@@ -46,9 +67,11 @@ export const useStartDraft = applianceId => {
     programs.find(({ id }) => id === draft.programId) ?? programs[0];
   return {
     draft,
-    changeDraft,
+    // Stores the defaults too, because another member's start changes them.
+    changeDraft: fields => changeDraft({ ...draft, ...fields }),
     clearDraft,
     programs,
+    hasSuggestions: canSuggest && (programs.length === 0 || draft.isSuggesting),
     timer: resolveTimer(draft, program),
   };
 };

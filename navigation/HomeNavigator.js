@@ -1,23 +1,35 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { PaneContext, useLayout } from '../context/LayoutContext';
 import ApplianceScreen from '../screens/ApplianceScreen';
 import HomeScreen from '../screens/HomeScreen';
 import NoSelectionScreen from '../screens/NoSelectionScreen';
 import SessionScreen from '../screens/SessionScreen';
+import { selectAppliances, selectCurrentHousehold } from '../store/selectors';
 import SelectionBinding from './SelectionBinding';
 import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator();
 
 const StackRoot = () =>
-  useLayout().isTwoPane ? <NoSelectionScreen /> : <HomeScreen />;
+  useContext(PaneContext) === 'secondary' ? (
+    <NoSelectionScreen />
+  ) : (
+    <HomeScreen />
+  );
 
 const renderLayout = props => <SelectionBinding {...props} />;
 
 /** The stack stays mounted in both layouts, so folding keeps its screens and what Back does. */
 const HomeNavigator = () => {
-  const { isTwoPane } = useLayout();
+  const hasAppliances = useSelector(
+    state =>
+      selectAppliances(state, selectCurrentHousehold(state).id).length > 0,
+  );
+  // With nothing to select, the empty state takes the whole width.
+  const isTwoPane = useLayout().isTwoPane && hasAppliances;
   const screenOptions = useStackOptions({ isAnimated: !isTwoPane });
   return (
     <View style={styles.panes}>

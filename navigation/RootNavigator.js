@@ -4,18 +4,18 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { useSelector } from 'react-redux';
-import AccountNotices from '../components/account/AccountNotices';
 import Snackbar from '../components/notices/Snackbar';
 import { useColors } from '../context/ThemeContext';
 import ApplianceEditorScreen from '../screens/ApplianceEditorScreen';
 import BackupScreen from '../screens/BackupScreen';
 import HouseholdScreen from '../screens/HouseholdScreen';
 import HouseholdsScreen from '../screens/HouseholdsScreen';
+import JoinHouseholdScreen from '../screens/JoinHouseholdScreen';
 import LanguageScreen from '../screens/LanguageScreen';
 import ProgramEditorScreen from '../screens/ProgramEditorScreen';
 import ShareScreen from '../screens/ShareScreen';
+import SignInScreen from '../screens/SignInScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
-import { ACCOUNT_ROUTES } from './accountRoutes';
 import TabNavigator from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
 
@@ -26,10 +26,11 @@ const FULL_SCREEN_ROUTES = {
   ProgramEditor: ProgramEditorScreen,
   Households: HouseholdsScreen,
   Household: HouseholdScreen,
+  JoinHousehold: JoinHouseholdScreen,
   Language: LanguageScreen,
   Backup: BackupScreen,
   Share: ShareScreen,
-  ...ACCOUNT_ROUTES,
+  SignIn: SignInScreen,
 };
 
 const RootNavigator = () => {
@@ -60,7 +61,6 @@ const RootNavigator = () => {
           ))}
         </Stack.Group>
       </Stack.Navigator>
-      <AccountNotices />
       <Snackbar />
     </NavigationContainer>
   );

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import IconPicker from '../components/appliance/IconPicker';
@@ -11,27 +12,38 @@ import { useForm } from '../hooks/useForm';
 import { CUSTOM_ICONS } from '../models/appliance';
 import { parseName } from '../models/input';
 import { deleteAppliance, saveAppliance } from '../services/applianceService';
-import { selectAppliance } from '../store/selectors';
+import { switchHousehold } from '../services/householdService';
+import {
+  selectAppliance,
+  selectCurrentHousehold,
+  selectHousehold,
+} from '../store/selectors';
 import { selectionCleared } from '../store/uiSlice';
 
 const ApplianceEditorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { isTwoPane } = useLayout();
-  const { applianceId } = route.params;
+  const { householdId, applianceId } = route.params;
   const appliance = useSelector(state => selectAppliance(state, applianceId));
+  const household = useSelector(state => selectHousehold(state, householdId));
+  const currentHousehold = useSelector(selectCurrentHousehold);
   const getDefaultName = type =>
     type === 'custom' ? '' : t(`applianceTypes.${type}`);
-  const form = useForm({
-    type: 'washer',
-    name: getDefaultName('washer'),
-    remindersOn: true,
-    followUpsOn: false,
-    ...appliance,
-    customIcon: appliance?.customIcon ?? CUSTOM_ICONS[0],
-  });
+  const form = useForm(
+    {
+      type: 'washer',
+      name: getDefaultName('washer'),
+      remindersOn: true,
+      followUpsOn: false,
+      ...appliance,
+      customIcon: appliance?.customIcon ?? CUSTOM_ICONS[0],
+    },
+    { isTargetDeleted: applianceId ? !appliance : !household },
+  );
   const { values, changeFields } = form;
   const name = parseName(values.name);
+  const nameInput = useRef(null);
 
   const changeType = type => {
     const isNameTyped = ![getDefaultName(values.type), ''].includes(
@@ -44,7 +56,11 @@ const ApplianceEditorScreen = ({ navigation, route }) => {
   };
 
   const handleSave = () =>
-    form.submit([name], () => {
+    form.submit([{ ...name, inputRef: nameInput }], () => {
+      // A notification can switch the household while the form is open.
+      if (currentHousehold.id !== householdId) {
+        dispatch(switchHousehold(householdId));
+      }
       dispatch(saveAppliance({ ...values, name: name.value }));
       // Save returns to Home, which two panes show beside the selection anyway.
       if (!isTwoPane) {
@@ -71,6 +87,7 @@ const ApplianceEditorScreen = ({ navigation, route }) => {
         />
       )}
       <TextField
+        ref={nameInput}
         label={t('common.name')}
         value={values.name}
         error={form.getError(name)}

@@ -46,7 +46,10 @@ const ApplianceScreen = ({ navigation, route }) => {
             icon="create-outline"
             label={t('appliance.editTitle')}
             onPress={() =>
-              navigation.navigate('ApplianceEditor', { applianceId })
+              navigation.navigate('ApplianceEditor', {
+                householdId: appliance.householdId,
+                applianceId,
+              })
             }
           />
         )

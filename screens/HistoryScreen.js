@@ -7,7 +7,7 @@ import HistoryList from '../components/history/HistoryList';
 import HouseholdSwitcher from '../components/home/HouseholdSwitcher';
 import { useDraft } from '../hooks/useDraft';
 import { selectAppliances, selectCurrentHousehold } from '../store/selectors';
-import { SIZES, SPACING } from '../theme';
+import { CONTENT_COLUMN, SPACING } from '../theme';
 
 const HistoryScreen = () => {
   const { t } = useTranslation();
@@ -50,9 +50,7 @@ const HistoryScreen = () => {
 
 const styles = StyleSheet.create({
   filter: {
-    width: '100%',
-    maxWidth: SIZES.contentMaxWidth,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     paddingTop: SPACING.gutter,
     paddingBottom: SPACING.tight,
   },

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -12,8 +11,8 @@ import Screen from '../components/common/Screen';
 import ScrollContent from '../components/common/ScrollContent';
 import ApplianceCard from '../components/home/ApplianceCard';
 import HouseholdSwitcher from '../components/home/HouseholdSwitcher';
-import ReorderDialog from '../components/home/ReorderDialog';
 import { useLayout } from '../context/LayoutContext';
+import { useHouseholdDialog } from '../hooks/useHouseholdDialog';
 import {
   selectAppliances,
   selectCurrentHousehold,
@@ -28,14 +27,15 @@ const HomeScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isTwoPane } = useLayout();
-  const [isReordering, setIsReordering] = useState(false);
+  const [, setDialog] = useHouseholdDialog();
   const householdId = useSelector(selectCurrentHousehold).id;
   const appliances = useSelector(state => selectAppliances(state, householdId));
   const isOwner = useSelector(state => selectIsOwner(state, householdId));
   const selectedId = useSelector(state =>
     isTwoPane ? selectSelectedApplianceId(state) : null,
   );
-  const addAppliance = () => navigation.navigate('ApplianceEditor', {});
+  const addAppliance = () =>
+    navigation.navigate('ApplianceEditor', { householdId });
 
   return (
     <Screen
@@ -84,16 +84,10 @@ const HomeScreen = () => {
             variant="quiet"
             icon="swap-vertical"
             label={t('home.reorder')}
-            onPress={() => setIsReordering(true)}
+            onPress={() => setDialog('reorder')}
           />
         )}
       </ScrollContent>
-      {isReordering && (
-        <ReorderDialog
-          appliances={appliances}
-          onClose={() => setIsReordering(false)}
-        />
-      )}
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import ChipGroup from '../components/common/ChipGroup';
@@ -8,6 +9,7 @@ import SwitchRow from '../components/common/SwitchRow';
 import TextField from '../components/common/TextField';
 import DurationInput from '../components/timer/DurationInput';
 import { useForm } from '../hooks/useForm';
+import { chooseProgram } from '../hooks/useStartDraft';
 import { parseDuration, parseName, toDurationFields } from '../models/input';
 import {
   deleteProgram,
@@ -34,22 +36,26 @@ const ProgramEditorScreen = ({ navigation, route }) => {
   const programs = useSelector(state => selectPrograms(state, applianceId));
   const findProgram = id => programs.find(candidate => candidate.id === id);
   const program = findProgram(programId);
-  const form = useForm({
-    id: program?.id ?? null,
-    name: program?.name ?? '',
-    isUnknown: !measuredMin && program?.durationMin === null,
-    ...toDurationFields(
-      measuredMin ?? program?.durationMin ?? DEFAULT_DURATION_MIN,
-    ),
-  });
+  const form = useForm(
+    {
+      id: program?.id ?? null,
+      name: program?.name ?? '',
+      isUnknown: !measuredMin && program?.durationMin === null,
+      ...toDurationFields(
+        measuredMin ?? program?.durationMin ?? DEFAULT_DURATION_MIN,
+      ),
+    },
+    { isTargetDeleted: !appliance },
+  );
   const { values, changeFields } = form;
   const name = parseName(values.name);
+  const nameInput = useRef(null);
   const duration = values.isUnknown ? { value: null } : parseDuration(values);
 
   const handleSave = () =>
-    form.submit([name, duration], () => {
+    form.submit([{ ...name, inputRef: nameInput }, duration], () => {
       const save = measuredMin ? saveOfferedProgram : saveProgram;
-      dispatch(
+      const saved = dispatch(
         save({
           id: values.id,
           applianceId,
@@ -57,6 +63,9 @@ const ProgramEditorScreen = ({ navigation, route }) => {
           durationMin: duration.value,
         }),
       );
+      if (saved) {
+        dispatch(chooseProgram(saved));
+      }
     });
 
   return (
@@ -83,6 +92,7 @@ const ProgramEditorScreen = ({ navigation, route }) => {
         </Panel>
       ) : null}
       <TextField
+        ref={nameInput}
         label={t('common.name')}
         value={values.name}
         error={form.getError(name)}

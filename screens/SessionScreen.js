@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Screen from '../components/common/Screen';
@@ -46,7 +47,14 @@ const ActiveSession = ({ session, onBack }) => {
         contentStyle={isSideBySide && styles.sideBySide}
         onLayout={onLayout}
       >
-        <TimerDial appliance={appliance} session={session} />
+        <TimerDial
+          appliance={appliance}
+          session={session}
+          // Controls that scroll must not push the ring beside them out of view.
+          maxHeight={
+            isSideBySide ? area.height - 2 * SPACING.gutter : undefined
+          }
+        />
         <View style={[styles.controls, isSideBySide && styles.sideControls]}>
           <ShareStatus session={session} />
           {!isFinished && !isMeasure && <ReminderControls session={session} />}
@@ -69,23 +77,19 @@ const ActiveSession = ({ session, onBack }) => {
   );
 };
 
-const selectShownSession = (state, sessionId) => {
-  const session = selectSession(state, sessionId);
-  return session &&
-    isActive(session) &&
-    selectAppliance(state, session.applianceId)
-    ? session
-    : null;
-};
-
 const SessionScreen = ({ navigation, route }) => {
-  const session = useSelector(state =>
-    selectShownSession(state, route.params.id),
+  const session = useSelector(state => selectSession(state, route.params.id));
+  // The route of an ended session is removed after this render, and slides out with its last content.
+  const [shownSession, setShownSession] = useState(null);
+  if (session && isActive(session) && session !== shownSession) {
+    setShownSession(session);
+  }
+  const appliance = useSelector(state =>
+    selectAppliance(state, shownSession?.applianceId),
   );
-  // The route of an ended session is removed after this render.
-  return (
-    session && <ActiveSession session={session} onBack={navigation.goBack} />
-  );
+  return appliance ? (
+    <ActiveSession session={shownSession} onBack={navigation.goBack} />
+  ) : null;
 };
 
 const styles = StyleSheet.create({

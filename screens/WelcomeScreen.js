@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import WelcomeSignIn from '../components/account/WelcomeSignIn';
 import AppText from '../components/common/AppText';
 import PillButton from '../components/common/PillButton';
 import PlainScreen from '../components/common/PlainScreen';
@@ -11,7 +10,7 @@ import { useLayout } from '../context/LayoutContext';
 import { settingsChanged } from '../store/settingsSlice';
 import { SPACING } from '../theme';
 
-const WelcomeScreen = () => {
+const WelcomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { isNarrow, isShort } = useLayout();
@@ -39,7 +38,11 @@ const WelcomeScreen = () => {
         label={t('welcome.continue')}
         onPress={() => dispatch(settingsChanged({ hasSeenWelcome: true }))}
       />
-      <WelcomeSignIn />
+      <PillButton
+        variant="secondary"
+        label={t('signIn.title')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
     </PlainScreen>
   );
 };

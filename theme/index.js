@@ -7,13 +7,13 @@ const SHARED_COLORS = {
   warningFill: '#F1C40F',
   onWarningFill: '#131313',
   pressedOverlay: 'rgba(112, 151, 117, 0.25)',
-  scrim: 'rgba(0, 0, 0, 0.6)',
   transparent: 'transparent',
 };
 
 export const COLORS = {
   dark: {
     ...SHARED_COLORS,
+    scrim: 'rgba(0, 0, 0, 0.82)',
     background: '#131313',
     surface: '#1E1E1E',
     surfaceRaised: '#2A2A2A',
@@ -34,6 +34,7 @@ export const COLORS = {
   },
   light: {
     ...SHARED_COLORS,
+    scrim: 'rgba(0, 0, 0, 0.6)',
     background: '#F1F4EE',
     surface: '#FFFFFF',
     surfaceRaised: '#E4EAE0',
@@ -98,6 +99,12 @@ export const RADIUS = { card: 20, row: 14, full: 999 };
 export const SIZES = {
   button: 54,
   touchTarget: 44,
-  contentMaxWidth: 640,
   twoPaneMinWidth: 680,
+};
+
+/** The style of a screen's content: centered, at a readable width. */
+export const CONTENT_COLUMN = {
+  width: '100%',
+  maxWidth: 640,
+  alignSelf: 'center',
 };

@@ -17,7 +17,7 @@ const ProgramList = ({
   appliance,
   programs,
   selectedId,
-  isSuggesting,
+  hasSuggestions,
   onChange,
 }) => {
   const { t } = useTranslation();
@@ -28,9 +28,6 @@ const ProgramList = ({
   const isOwner = useSelector(state =>
     selectIsOwner(state, appliance.householdId),
   );
-  const isEmpty = programs.length === 0;
-  const hasSuggestions =
-    isOwner && appliance.type !== 'custom' && (isEmpty || isSuggesting);
 
   const openEditor = programId =>
     navigation.navigate('ProgramEditor', { applianceId, programId });
@@ -75,7 +72,7 @@ const ProgramList = ({
           onAdd={addSuggestion}
         />
       )}
-      {isEmpty && !hasSuggestions && (
+      {programs.length === 0 && !hasSuggestions && (
         <AppText color="textSecondary">{t('start.noPrograms')}</AppText>
       )}
       {isOwner && (

@@ -18,12 +18,13 @@ const RecentSessions = ({ appliance }) => {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const todayMs = useToday();
-  const [openedSession, setOpenedSession] = useState(null);
+  const [openedId, setOpenedId] = useState(null);
   const history = useHistory({
     householdId: appliance.householdId,
     applianceId: appliance.id,
     limit: SESSION_COUNT,
   });
+  const openedSession = history.sessions.find(({ id }) => id === openedId);
   return (
     <View style={styles.list}>
       <SectionTitle>{t('appliance.lastSessions')}</SectionTitle>
@@ -39,13 +40,13 @@ const RecentSessions = ({ appliance }) => {
           key={session.id}
           session={session}
           timeText={formatDayAndTime(session.endedAt, todayMs)}
-          onPress={() => setOpenedSession(session)}
+          onPress={() => setOpenedId(session.id)}
         />
       ))}
       {openedSession && (
         <SessionDialog
           session={openedSession}
-          onClose={() => setOpenedSession(null)}
+          onClose={() => setOpenedId(null)}
         />
       )}
     </View>

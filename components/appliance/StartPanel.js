@@ -26,9 +26,8 @@ const StartPanel = ({ appliance, activeSession }) => {
   const dispatch = useDispatch();
   const [isAsking, setIsAsking] = useState(false);
   const status = useDisplayStatus(activeSession);
-  const { draft, changeDraft, clearDraft, programs, timer } = useStartDraft(
-    appliance.id,
-  );
+  const { draft, changeDraft, clearDraft, programs, hasSuggestions, timer } =
+    useStartDraft(appliance);
   const isBusy = status === 'running' || status === 'paused';
   const error = draft.isSubmitted ? timer.error : undefined;
 
@@ -83,7 +82,7 @@ const StartPanel = ({ appliance, activeSession }) => {
             appliance={appliance}
             programs={programs}
             selectedId={timer.program?.id}
-            isSuggesting={draft.isSuggesting}
+            hasSuggestions={hasSuggestions}
             onChange={changeDraft}
           />
           <FieldError error={error} />

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../context/LayoutContext';
 import { RADIUS, SIZES } from '../../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -6,7 +7,7 @@ import Touchable from './Touchable';
 const Chip = ({ label, isSelected, style, ...props }) => (
   <Touchable
     fill={isSelected ? 'primary' : 'surfaceRaised'}
-    style={[styles.chip, style]}
+    style={[styles.chip, useLayout().isNarrow && styles.narrowChip, style]}
     {...props}
   >
     <AppText
@@ -31,6 +32,8 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     justifyContent: 'center',
   },
+  // Keeps three tabs or four presets in one row at 320 dp.
+  narrowChip: { paddingHorizontal: 6 },
   label: { fontSize: 14 },
 });
 

@@ -1,9 +1,10 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
   ScrollView,
   StyleSheet,
-  View,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +22,15 @@ const Dialog = ({ title, message, actions, onClose, children }) => {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // Undefined on the recovery screen, which has no navigator.
+  const navigation = useContext(NavigationContext);
+
+  // A notification or link can open another screen, which the dialog would cover.
+  useEffect(
+    () => navigation?.addListener('blur', onClose),
+    [navigation, onClose],
+  );
+
   return (
     <Modal
       transparent
@@ -52,19 +62,17 @@ const Dialog = ({ title, message, actions, onClose, children }) => {
             </AppText>
             {message && <AppText color="textSecondary">{message}</AppText>}
             {children}
-            <View style={styles.actions}>
-              <WrapRow>
-                {actions.map(action => (
-                  <PillButton
-                    key={action.label}
-                    isCompact
-                    ignoresDoubleTap
-                    style={styles.action}
-                    {...action}
-                  />
-                ))}
-              </WrapRow>
-            </View>
+            <WrapRow style={styles.actions}>
+              {actions.map(action => (
+                <PillButton
+                  key={action.label}
+                  isCompact
+                  ignoresDoubleTap
+                  style={styles.action}
+                  {...action}
+                />
+              ))}
+            </WrapRow>
           </Panel>
         </ScrollView>
       </KeyboardAvoidingView>

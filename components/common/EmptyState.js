@@ -17,7 +17,9 @@ const EmptyState = ({
   children,
 }) => {
   const colors = useColors();
-  const size = useLayout().isShort ? 104 : 184;
+  const { isShort } = useLayout();
+  const size = isShort ? 104 : 184;
+  const badgeSize = isShort ? 32 : 48;
   return (
     <View style={styles.container}>
       <View
@@ -32,15 +34,19 @@ const EmptyState = ({
             style={[
               styles.circle,
               styles.badge,
-              { backgroundColor: colors.primary },
+              {
+                width: badgeSize,
+                height: badgeSize,
+                backgroundColor: colors.primary,
+              },
             ]}
           >
-            <Icon name={badgeIcon} size={24} color="onPrimary" />
+            <Icon name={badgeIcon} size={badgeSize / 2} color="onPrimary" />
           </View>
         )}
       </View>
       {title && (
-        <AppText role="heading" variant="title" isCentered>
+        <AppText role="heading" aria-level={1} variant="title" isCentered>
           {title}
         </AppText>
       )}
@@ -70,7 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: SPACING.tight,
   },
-  badge: { position: 'absolute', right: 0, bottom: 0, width: 48, height: 48 },
+  badge: { position: 'absolute', right: 0, bottom: 0 },
   action: { alignSelf: 'stretch', marginTop: SPACING.tight },
 });
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { useLayout } from '../../context/LayoutContext';
 import { snackbarDismissed } from '../../store/noticesSlice';
-import { SIZES, SPACING } from '../../theme';
+import { CONTENT_COLUMN, SPACING } from '../../theme';
 import ConfirmDialog from './ConfirmDialog';
 import PillButton from './PillButton';
 import Screen from './Screen';
@@ -58,9 +58,7 @@ const FormScreen = ({ form, onSave, children, ...headerProps }) => {
 
 const styles = StyleSheet.create({
   footer: {
-    width: '100%',
-    maxWidth: SIZES.contentMaxWidth,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.tight,
   },

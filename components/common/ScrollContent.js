@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZES, SPACING } from '../../theme';
+import { CONTENT_COLUMN, SPACING } from '../../theme';
 
 /** The scrolling column of a screen, centered at a readable width. */
 const ScrollContent = ({ contentStyle, ...props }) => {
@@ -26,9 +26,7 @@ const ScrollContent = ({ contentStyle, ...props }) => {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: SIZES.contentMaxWidth,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     padding: SPACING.gutter,
     gap: SPACING.gap,
   },

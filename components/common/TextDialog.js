@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useField } from '../../hooks/useField';
 import ConfirmDialog from './ConfirmDialog';
 import TextField from './TextField';
 
@@ -14,15 +14,12 @@ const TextDialog = ({
   onClose,
 }) => {
   const { t } = useTranslation();
-  const [text, setText] = useState(initialText);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const { value, error } = parseText(text);
+  const field = useField(parseText, initialText);
 
   const handleSubmit = () => {
-    setIsSubmitted(true);
-    if (!error) {
+    if (field.validate()) {
       onClose();
-      onSubmit(value);
+      onSubmit(field.value);
     }
   };
 
@@ -38,11 +35,9 @@ const TextDialog = ({
         fill="background"
         label={label}
         placeholder={placeholder}
-        value={text}
-        error={isSubmitted ? error : undefined}
         returnKeyType="done"
-        onChangeText={setText}
         onSubmitEditing={handleSubmit}
+        {...field.inputProps}
       />
     </ConfirmDialog>
   );

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useColors } from '../../context/ThemeContext';
+import { useInputAppearance } from '../../hooks/useInputAppearance';
 import { FONTS, RADIUS, SIZES, SPACING } from '../../theme';
 import AppText from './AppText';
 import FieldError from './FieldError';
@@ -8,8 +8,10 @@ import FieldError from './FieldError';
 /** `error` is a translation key. Inside a panel or dialog, pass fill="background". */
 const TextField = ({ label, error, fill = 'surface', style, ...props }) => {
   const colors = useColors();
-  const [isFocused, setIsFocused] = useState(false);
-  const focusColor = isFocused ? colors.primary : colors[fill];
+  const { borderColor, inputProps } = useInputAppearance({
+    fill,
+    isInvalid: Boolean(error),
+  });
   return (
     <View style={styles.field}>
       <AppText variant="captionStrong" color="textSecondary">
@@ -17,20 +19,17 @@ const TextField = ({ label, error, fill = 'surface', style, ...props }) => {
       </AppText>
       <TextInput
         aria-label={label}
-        aria-invalid={Boolean(error)}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.primary}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
           {
             color: colors.text,
             backgroundColor: colors[fill],
-            borderColor: error ? colors.dangerText : focusColor,
+            borderColor,
           },
           style,
         ]}
+        {...inputProps}
         {...props}
       />
       <FieldError error={error} />

@@ -12,7 +12,11 @@ const WrapRow = ({ isSpread, style, ...props }) => (
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.tight },
   packed: { rowGap: SPACING.tight },
-  spread: { alignItems: 'center', justifyContent: 'space-between' },
+  spread: {
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+  },
 });
 
 export default WrapRow;

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHistory } from '../../hooks/useHistory';
-import { SIZES, SPACING } from '../../theme';
+import { CONTENT_COLUMN, SPACING } from '../../theme';
 import SectionTitle from '../common/SectionTitle';
 import Spinner from '../common/Spinner';
 import HistoryPlaceholder from './HistoryPlaceholder';
@@ -32,8 +32,9 @@ const HistoryList = ({ householdId, applianceId }) => {
   const { formatDay } = useFormatters();
   const todayMs = useToday();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const [openedSession, setOpenedSession] = useState(null);
+  const [openedId, setOpenedId] = useState(null);
   const history = useHistory({ householdId, applianceId, limit });
+  const openedSession = history.sessions.find(({ id }) => id === openedId);
   const items = useMemo(
     () => insertDayHeaders(history.sessions),
     [history.sessions],
@@ -41,7 +42,7 @@ const HistoryList = ({ householdId, applianceId }) => {
 
   const renderItem = ({ item }) =>
     item.session ? (
-      <SwipeableSessionRow session={item.session} onOpen={setOpenedSession} />
+      <SwipeableSessionRow session={item.session} onOpen={setOpenedId} />
     ) : (
       <View style={styles.dayHeader}>
         <SectionTitle>{formatDay(item.dayMs, todayMs)}</SectionTitle>
@@ -76,7 +77,7 @@ const HistoryList = ({ householdId, applianceId }) => {
       {openedSession && (
         <SessionDialog
           session={openedSession}
-          onClose={() => setOpenedSession(null)}
+          onClose={() => setOpenedId(null)}
         />
       )}
     </>
@@ -86,9 +87,7 @@ const HistoryList = ({ householdId, applianceId }) => {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: SIZES.contentMaxWidth,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.gutter,
     paddingBottom: SPACING.tight,
   },

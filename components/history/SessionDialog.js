@@ -10,6 +10,7 @@ import { deleteSession } from '../../services/sessionService';
 import { selectCanDeleteSession, selectIsOwner } from '../../store/selectors';
 import Dialog from '../common/Dialog';
 import PillButton from '../common/PillButton';
+import ShareStatus from '../share/ShareStatus';
 import SessionRow from './SessionRow';
 
 /** A history row with what can be done to it. */
@@ -41,6 +42,7 @@ const SessionDialog = ({ session, onClose }) => {
         session={session}
         timeText={`${startText} – ${formatClockTime(session.endedAt)}`}
       />
+      <ShareStatus session={session} />
       {appliance && isOwner && hasMeasuredDuration(session) && (
         <PillButton
           label={t('history.saveAsProgram')}

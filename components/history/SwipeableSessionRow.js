@@ -57,7 +57,7 @@ const SwipeableSessionRow = ({ session, onOpen }) => {
         }
         onAccessibilityAction={handleDelete}
         // The release that ends a swipe can also arrive as a press.
-        onPress={() => !isSwiped && onOpen(session)}
+        onPress={() => !isSwiped && onOpen(session.id)}
       />
     </Swipeable>
   );

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useHouseholdDialog } from '../../hooks/useHouseholdDialog';
 import { useSessionCount } from '../../hooks/useSessionCount';
 import { selectCurrentHousehold } from '../../store/selectors';
 import { SIZES } from '../../theme';
@@ -9,13 +9,12 @@ import HeaderText from '../common/HeaderText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import AttentionDot from './AttentionDot';
-import HouseholdDialog from './HouseholdDialog';
 import HouseholdSummary from './HouseholdSummary';
 
 /** The header of a tab: the household's name under `title`, or as the title over its summary. */
 const HouseholdSwitcher = ({ title }) => {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [, setDialog] = useHouseholdDialog();
   const household = useSelector(selectCurrentHousehold);
   const isOtherWaiting =
     useSessionCount('awaitingConfirm', id => id !== household.id) > 0;
@@ -30,19 +29,13 @@ const HouseholdSwitcher = ({ title }) => {
       <Touchable
         aria-label={label.filter(Boolean).join(', ')}
         style={[styles.button, title ? styles.asSubtitle : styles.asTitle]}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setDialog('switch')}
       >
         <HeaderText isSubtitle={Boolean(title)}>{household.name}</HeaderText>
         <Icon name="chevron-down" size={title ? 13 : 18} color={color} />
         {isOtherWaiting && <AttentionDot />}
       </Touchable>
       {!title && <HouseholdSummary householdId={household.id} />}
-      {isOpen && (
-        <HouseholdDialog
-          currentId={household.id}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
     </View>
   );
 };

@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { useLayout } from '../../context/LayoutContext';
 import { moveAppliance } from '../../services/applianceService';
+import { selectAppliances } from '../../store/selectors';
 import Dialog from '../common/Dialog';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
 
-const ReorderDialog = ({ appliances, onClose }) => {
+const ReorderDialog = ({ householdId, onClose }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { isLargeText } = useLayout();
+  const appliances = useSelector(state => selectAppliances(state, householdId));
   return (
     <Dialog
       title={t('home.reorderTitle')}
@@ -22,7 +26,7 @@ const ReorderDialog = ({ appliances, onClose }) => {
           title={name}
           style={styles.row}
           trailing={
-            <View style={styles.buttons}>
+            <View style={!isLargeText && styles.buttons}>
               <IconButton
                 icon="arrow-up"
                 label={t('home.moveUp', { name })}

@@ -1,20 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { SIZES, SPACING } from '../../theme';
+import { useLayout } from '../../context/LayoutContext';
+import { useSideInsets } from '../../hooks/useSideInsets';
+import { CONTENT_COLUMN, SPACING } from '../../theme';
 import Banner from '../common/Banner';
 import ProgramOffer from './ProgramOffer';
+import SyncNotice from './SyncNotice';
 
-/** What stays above the tab bar until it is resolved: failures, and the offer to save a duration. */
+// With large text, the notices scroll instead of displacing the screen.
+const MAX_HEIGHT_FRACTION = 0.45;
+
+/** What stays above the tab bar until it is resolved: failures, remote removals, and the offer to save a duration. */
 const FooterNotices = () => {
   const { t } = useTranslation();
+  const maxHeight = useLayout().height * MAX_HEIGHT_FRACTION;
+  const sideInsets = useSideInsets();
   const isSaveFailing = useSelector(state => state.device.isSaveFailing);
   const areRemindersFailing = useSelector(
     state => state.device.areRemindersFailing,
   );
   const offeredSession = useSelector(state => state.notices.offeredSession);
   return (
-    <View style={styles.notices}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={[styles.container, sideInsets, { maxHeight }]}
+      contentContainerStyle={styles.notices}
+    >
       {isSaveFailing && (
         <Banner
           tone="danger"
@@ -25,18 +37,18 @@ const FooterNotices = () => {
       {areRemindersFailing && (
         <Banner message={t('errors.remindersFailed')} style={styles.notice} />
       )}
+      <SyncNotice style={styles.notice} />
       {offeredSession && (
         <ProgramOffer session={offeredSession} style={styles.notice} />
       )}
-    </View>
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 0 },
   notices: {
-    width: '100%',
-    maxWidth: SIZES.contentMaxWidth,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.gutter,
   },
   notice: { marginVertical: 6 },

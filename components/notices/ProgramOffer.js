@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useFormatters } from '../../hooks/useFormatters';
 import { hasDeviatedFromProgram } from '../../models/program';
@@ -9,11 +8,7 @@ import { getMeasuredProgramParams } from '../../navigation/routeParams';
 import { updateProgramDuration } from '../../services/programService';
 import { offerDismissed } from '../../store/noticesSlice';
 import { selectAppliance, selectProgram } from '../../store/selectors';
-import { SPACING } from '../../theme';
-import AppText from '../common/AppText';
-import Panel from '../common/Panel';
-import PillButton from '../common/PillButton';
-import WrapRow from '../common/WrapRow';
+import NoticePanel from './NoticePanel';
 
 /** Offers, without blocking anything, to save the duration of the session just confirmed. */
 const ProgramOffer = ({ session, style }) => {
@@ -39,42 +34,33 @@ const ProgramOffer = ({ session, style }) => {
     navigation.navigate('ProgramEditor', getMeasuredProgramParams(session));
   };
 
+  const dismissAction = {
+    variant: 'text',
+    label: t('common.notNow'),
+    onPress: () => dispatch(offerDismissed()),
+  };
+  const saveAction = isMeasure
+    ? { label: t('offer.saveMeasured'), onPress: openEditor }
+    : {
+        label: t('offer.updateProgram'),
+        onPress: () => dispatch(updateProgramDuration(session)),
+      };
+
   return (
-    <Panel fill="runningSurface" style={[styles.panel, style]}>
-      <AppText variant="label" aria-live="polite">
-        {isMeasure
+    <NoticePanel
+      fill="runningSurface"
+      title={
+        isMeasure
           ? t('offer.measured', values)
           : t('offer.deviated', {
               ...values,
               savedDuration: formatDuration(program.durationMin * 60),
-            })}
-      </AppText>
-      <WrapRow style={styles.buttons}>
-        <PillButton
-          variant="text"
-          label={t('common.notNow')}
-          onPress={() => dispatch(offerDismissed())}
-        />
-        <PillButton
-          isCompact
-          ignoresDoubleTap
-          label={isMeasure ? t('offer.saveMeasured') : t('offer.updateProgram')}
-          style={styles.button}
-          onPress={
-            isMeasure
-              ? openEditor
-              : () => dispatch(updateProgramDuration(session))
-          }
-        />
-      </WrapRow>
-    </Panel>
+            })
+      }
+      actions={[dismissAction, saveAction]}
+      style={style}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  panel: { paddingVertical: SPACING.gap, gap: SPACING.tight },
-  buttons: { justifyContent: 'flex-end' },
-  button: { maxWidth: '100%' },
-});
 
 export default ProgramOffer;

@@ -1,6 +1,7 @@
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { FooterHeightContext } from '../../context/LayoutContext';
 import { useColors } from '../../context/ThemeContext';
@@ -16,6 +17,7 @@ const Snackbar = () => {
   const dispatch = useDispatch();
   const colors = useColors();
   const footerHeight = useContext(FooterHeightContext);
+  const insets = useSafeAreaInsets();
   const snackbar = useSelector(state => state.notices.snackbar);
   const isForeground = useSelector(state => state.device.isForeground);
   const message = snackbar && t(snackbar.messageKey, snackbar.values);
@@ -41,8 +43,10 @@ const Snackbar = () => {
   if (!snackbar) {
     return null;
   }
+  // Before the tabs are first shown, no footer clears the home indicator.
+  const bottom = Math.max(footerHeight, insets.bottom) + SPACING.gap;
   return (
-    <View style={[styles.layer, { bottom: footerHeight + SPACING.gap }]}>
+    <View style={[styles.layer, { bottom }]}>
       <View style={[styles.bar, { backgroundColor: colors.inverseSurface }]}>
         <AppText role="status" color="onInverse" style={styles.message}>
           {message}

@@ -70,6 +70,13 @@ const SessionInfo = ({ session, isStarter }) => {
   const startText = t('session.started', {
     time: formatMoment(session.startedAt, todayMs),
   });
+  const isMeasure = session.kind === 'measure';
+  const noteButton = isStarter && (
+    <NoteButton
+      note={session.note}
+      onChange={note => dispatch(setSessionNote(session.id, note))}
+    />
+  );
   return (
     <Panel style={styles.panel}>
       <WrapRow isSpread style={styles.row}>
@@ -88,17 +95,20 @@ const SessionInfo = ({ session, isStarter }) => {
             {t('session.ends', { time: formatMoment(finishAt, todayMs) })}
           </AppText>
         )}
+        {isMeasure && noteButton}
       </WrapRow>
-      {session.plannedSec !== null && <SessionProgress session={session} />}
-      <WrapRow isSpread style={styles.row}>
-        {finishAt !== null && <NextReminder session={session} />}
-        {isStarter && (
-          <NoteButton
-            note={session.note}
-            onChange={note => dispatch(setSessionNote(session.id, note))}
-          />
-        )}
-      </WrapRow>
+      {!isMeasure && (
+        <>
+          <SessionProgress session={session} />
+          <WrapRow
+            isSpread
+            style={[styles.row, finishAt === null && styles.pausedRow]}
+          >
+            {finishAt !== null && <NextReminder session={session} />}
+            {noteButton}
+          </WrapRow>
+        </>
+      )}
       {isBackdating && (
         <DurationDialog
           title={t('backdate.sessionTitle')}
@@ -116,6 +126,8 @@ const SessionInfo = ({ session, isStarter }) => {
 const styles = StyleSheet.create({
   panel: { paddingVertical: 2, gap: 0 },
   row: { minHeight: 44 },
+  // The note button stays where it was beside the reminder.
+  pausedRow: { justifyContent: 'flex-end' },
   reminder: {
     flexDirection: 'row',
     alignItems: 'center',

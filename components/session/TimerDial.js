@@ -17,7 +17,7 @@ const MAX_SIZE = 320;
 const MIN_ILLUSTRATED_SIZE = 250;
 
 /** The ring with the time in it, as large as the space that the controls leave. */
-const TimerDial = ({ appliance, session }) => {
+const TimerDial = ({ appliance, session, maxHeight }) => {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { isLargeText } = useLayout();
@@ -44,7 +44,7 @@ const TimerDial = ({ appliance, session }) => {
   const caption = getCaption();
 
   return (
-    <View style={styles.area} onLayout={onLayout}>
+    <View style={[styles.area, { maxHeight }]} onLayout={onLayout}>
       <View
         accessible
         role="timer"
@@ -70,7 +70,7 @@ const TimerDial = ({ appliance, session }) => {
           <AppText
             variant="brand"
             allowFontScaling={false}
-            style={{ fontSize: size * 0.125, lineHeight: size * 0.17 }}
+            style={{ fontSize: size * 0.125, lineHeight: size * 0.195 }}
           >
             {t('session.finished')}
           </AppText>

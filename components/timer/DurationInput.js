@@ -5,6 +5,7 @@ import { useLayout } from '../../context/LayoutContext';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useColors } from '../../context/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useInputAppearance } from '../../hooks/useInputAppearance';
 import { parseDuration, toDurationFields } from '../../models/input';
 import { FONTS, RADIUS, SPACING } from '../../theme';
 import AppText from '../common/AppText';
@@ -18,33 +19,29 @@ const MAX_FONT_SCALE = 1.3;
 
 const NumberField = ({ label, unit, value, isInvalid, onChangeText }) => {
   const colors = useColors();
-  const [isFocused, setIsFocused] = useState(false);
+  const { borderColor, inputProps } = useInputAppearance({
+    fill: 'background',
+    isInvalid,
+  });
   const { fontScale, isNarrow } = useLayout();
   const fontSize = (isNarrow ? 30 : 44) * Math.min(fontScale, MAX_FONT_SCALE);
   const width = Math.min(Math.max(value.length, 1.5), 4) * fontSize * 0.72;
-  const focusColor = isFocused ? colors.primary : colors.background;
   return (
     <View
       style={[
         styles.field,
-        {
-          backgroundColor: colors.background,
-          borderColor: isInvalid ? colors.dangerText : focusColor,
-        },
+        { backgroundColor: colors.background, borderColor },
       ]}
     >
       <TextInput
         aria-label={label}
-        aria-invalid={isInvalid}
         inputMode="numeric"
         selectTextOnFocus
         allowFontScaling={false}
-        selectionColor={colors.primary}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
         style={[styles.input, { color: colors.text, fontSize, width }]}
+        {...inputProps}
       />
       <AppText
         aria-hidden

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { MINUTE_MS, SECOND_MS } from '../support/builders';
 import {
+  addFirstWasher,
   fillField,
   getButton,
   getReminderKinds,
@@ -34,8 +35,7 @@ test.describe('with one washer', () => {
   test.beforeEach(async ({ page }) => {
     await openPreview(page);
     await pressControl(page, 'Use without account');
-    await pressControl(page, 'Add your first appliance');
-    await pressControl(page, 'Save');
+    await addFirstWasher(page);
   });
 
   test('acceptance 2: a 20-minute countdown reminds at 10, 15 and 20 minutes', async ({

@@ -3,7 +3,6 @@ import { createEmail } from '../backend/support/emulators';
 import {
   joinHousehold,
   openHousehold,
-  pressButtons,
   returnHome,
   shareHousehold,
   signInAsNewUser,
@@ -12,6 +11,7 @@ import {
 import {
   getButton,
   getCard,
+  pressButtons,
   pressControl,
   startCountdown,
 } from './support/preview';

@@ -79,6 +79,30 @@ test('resizing 390 → 840 → 390 keeps the duration being chosen', async ({
   );
 });
 
+test('on a small phone, a rejected Save scrolls its error into view', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, 'fixture=demo');
+  await pressControl(page, 'Add appliance');
+  await pressControl(page, 'Custom', 'radio');
+
+  await pressControl(page, 'Save');
+
+  await expect(page.getByText('Enter a name.')).toBeInViewport();
+});
+
+test('in landscape, the ring stays in view beside controls that scroll', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openPreview(page, 'fixture=demo&permission=denied');
+
+  await openSessionOf(page, 'Washer');
+
+  await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
+});
+
 test('two 40-character names that differ in the last word are complete on Home', async ({
   page,
 }) => {

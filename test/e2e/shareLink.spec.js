@@ -5,48 +5,31 @@ import {
   fetchLinkContent,
 } from '../backend/support/scenarios';
 import { MINUTE_MS } from '../support/builders';
-
-const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).last().click();
+import { signInAsNewUser, signInWithPassword } from './support/accountSteps';
+import {
+  addFirstWasher,
+  getButton,
+  pressButtons,
+  pressControl,
+  startCountdown,
+} from './support/preview';
 
 const getText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).last();
 
-const signIn = async (page, { email, password }) => {
-  await press(page, 'Sign in');
-  await press(page, 'Use a password instead');
-  await page.getByLabel('Email address').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await press(page, 'Sign in');
-  await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
-};
-
-const addWasher = async page => {
-  await press(page, 'Add your first appliance');
-  await page.getByLabel('Name', { exact: true }).fill('Washer');
-  await press(page, 'Save');
-};
-
-const startCountdown = async page => {
-  await press(page, /^Washer, /);
-  await page.getByRole('tab', { name: 'Countdown' }).click();
-  await page.getByLabel('Hours', { exact: true }).fill('0');
-  await page.getByLabel('Minutes', { exact: true }).fill('30');
-  await press(page, 'Start');
-};
-
 const setUpLocalHousehold = async page => {
-  await signIn(page, await createUser());
-  await addWasher(page);
+  await signInAsNewUser(page);
+  await addFirstWasher(page);
 };
 
 const setUpSharedHousehold = async page => {
   const owner = await createUser();
   const { householdId } = await createHousehold({ owner });
   await adminDb.doc(`households/${householdId}`).update({ name: 'Flat' });
-  await signIn(page, owner);
-  await press(page, /switch household/);
-  await page.getByRole('radio', { name: /^Flat/ }).click();
+  await page.goto('/');
+  await signInWithPassword(page, owner);
+  await pressControl(page, /switch household/);
+  await pressControl(page, /^Flat/, 'radio');
 };
 
 /** Resolves to the URL that the system share sheet has received. */
@@ -57,16 +40,13 @@ const readSharedUrl = async page => {
 };
 
 const shareLink = async page => {
-  await press(page, 'Share link');
+  await pressControl(page, 'Share link');
   const url = await readSharedUrl(page);
-  await press(page, 'Back');
+  await pressControl(page, 'Back');
   return url;
 };
 
-const revokeLink = async page => {
-  await press(page, 'Revoke link');
-  await press(page, 'Revoke');
-};
+const revokeLink = page => pressButtons(page, 'Revoke link', 'Revoke');
 
 const openSignedOut = async (browser, url) => {
   const viewer = await browser.newPage();
@@ -74,8 +54,6 @@ const openSignedOut = async (browser, url) => {
   await viewer.goto(url);
   return viewer;
 };
-
-test.beforeEach(({ page }) => page.goto('/'));
 
 for (const [kind, setUpHousehold] of [
   ['local', setUpLocalHousehold],
@@ -86,7 +64,7 @@ for (const [kind, setUpHousehold] of [
 
     test.beforeEach(async ({ browser, page }) => {
       await setUpHousehold(page);
-      await startCountdown(page);
+      await startCountdown(page, 'Washer', 30);
       url = await shareLink(page);
       viewer = await openSignedOut(browser, url);
     });
@@ -99,7 +77,7 @@ for (const [kind, setUpHousehold] of [
       await expect(viewer.getByRole('heading')).toHaveText('Washer');
       await expect(viewer.getByRole('status')).toHaveText('Running');
 
-      await press(page, 'Pause');
+      await pressControl(page, 'Pause');
       await waitUntil(async () => (await fetchLinkContent(url)).pausedAt);
       await viewer.clock.fastForward(5 * MINUTE_MS);
 
@@ -125,14 +103,15 @@ for (const [kind, setUpHousehold] of [
 test('signed out, sharing asks for sign-in and continues afterwards', async ({
   page,
 }) => {
-  await press(page, 'Use without account');
-  await addWasher(page);
-  await startCountdown(page);
-  await press(page, 'Share link');
+  await page.goto('/');
+  await pressControl(page, 'Use without account');
+  await addFirstWasher(page);
+  await startCountdown(page, 'Washer', 30);
+  await pressControl(page, 'Share link');
   await expect(getText(page, 'Sign in to share')).toBeVisible();
 
-  await signIn(page, await createUser());
-  await press(page, 'Create link');
+  await signInWithPassword(page, await createUser());
+  await pressControl(page, 'Create link');
 
   expect(await fetchLinkContent(await readSharedUrl(page))).toMatchObject({
     status: 'running',
@@ -142,7 +121,7 @@ test('signed out, sharing asks for sign-in and continues afterwards', async ({
 test.describe('signed in', () => {
   test.beforeEach(async ({ page }) => {
     await setUpLocalHousehold(page);
-    await startCountdown(page);
+    await startCountdown(page, 'Washer', 30);
   });
 
   test('offline, creating a link says that it needs a connection', async ({
@@ -151,7 +130,7 @@ test.describe('signed in', () => {
   }) => {
     await context.setOffline(true);
 
-    await press(page, 'Share link');
+    await pressControl(page, 'Share link');
 
     await expect(page.getByText(/need a connection/)).toBeVisible();
   });
@@ -160,11 +139,11 @@ test.describe('signed in', () => {
     page,
   }) => {
     await page.route('**/createShare', route => route.abort());
-    await press(page, 'Share link');
+    await pressControl(page, 'Share link');
     await expect(page.getByText(/could not be reached/)).toBeVisible();
 
     await page.unrouteAll();
-    await press(page, 'Create link');
+    await pressControl(page, 'Create link');
 
     expect(await fetchLinkContent(await readSharedUrl(page))).not.toBeNull();
   });
@@ -173,7 +152,7 @@ test.describe('signed in', () => {
     context,
     page,
   }) => {
-    await press(page, 'Share link');
+    await pressControl(page, 'Share link');
     const url = await readSharedUrl(page);
     await context.setOffline(true);
 
@@ -181,9 +160,7 @@ test.describe('signed in', () => {
     await expect(page.getByText(/^Revocation pending/).last()).toBeVisible();
     await context.setOffline(false);
 
-    await expect(
-      page.getByRole('button', { name: 'Create link' }),
-    ).toBeEnabled();
+    await expect(getButton(page, 'Create link')).toBeEnabled();
     expect(await fetchLinkContent(url)).toBeNull();
   });
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { BackendError } from '../../models/backendError';
 import { createBackend } from '../../repositories/backend';
 import { REQUEST_TIMEOUT_MS } from '../../repositories/request';
+import { createHousehold } from '../../services/householdService';
 import { createLink } from '../../services/shareService';
 import { startSession } from '../../services/startService';
 import { STALL_TIMEOUT_MS } from '../../services/sync/queueSender';
@@ -294,6 +295,20 @@ describe('synchronization state', () => {
 
     expect(screen.queryByText('You are no longer in Cabin')).toBeNull();
   });
+});
+
+test('the switcher tells a shared household from a local one of the same name', async () => {
+  const { store } = await renderSignedIn();
+  await actAndSettle(() => store.dispatch(createHousehold('Home')));
+
+  await press(/switch household/);
+
+  expect(screen.getByRole('radio', { checked: false })).toHaveAccessibleName(
+    'Home, Shared',
+  );
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
+    'Home',
+  );
 });
 
 describe('leaving the account', () => {

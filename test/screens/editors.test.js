@@ -5,9 +5,11 @@ import {
   buildProgram,
   buildSession,
   DAY_MS,
+  MINUTE_MS,
   START_MS,
 } from '../support/builders';
 import {
+  advanceClock,
   getCardContent,
   getReminderMinutes,
   goBackToTabs,
@@ -196,4 +198,49 @@ describe('programs', () => {
       expect(getCardContent('Washer')).toHaveTextContent(/1:00:00/);
     },
   );
+});
+
+test('an appliance with no programs to offer opens on Countdown', async () => {
+  await renderApp({
+    data: { appliances: [buildAppliance({ type: 'custom', name: 'Kettle' })] },
+  });
+
+  await openCard('Kettle');
+
+  expect(screen.getByRole('tab', { name: 'Countdown' })).toBeSelected();
+});
+
+describe('the start panel of an appliance with a program', () => {
+  beforeEach(async () => {
+    await renderApp({
+      data: { appliances: [buildAppliance()], programs: [buildProgram()] },
+    });
+    await openCard('Washer');
+  });
+
+  const saveProgramAs = async name => {
+    await typeText('Name', name);
+    await press('Save');
+  };
+
+  test('a program that was just added is selected', async () => {
+    await press('Add program');
+
+    await saveProgramAs('Wool');
+
+    expect(screen.getByRole('radio', { name: /^Wool/ })).toBeChecked();
+  });
+
+  test('a measured duration saved as a new program is selected', async () => {
+    await openTab('Measure');
+    await press('Start');
+    await advanceClock(20 * MINUTE_MS);
+    await press('Stop');
+    await press('Confirm done');
+    await press('Save measured duration');
+
+    await saveProgramAs('Wool');
+
+    expect(screen.getByRole('radio', { name: 'Wool, 20 min' })).toBeChecked();
+  });
 });

@@ -82,6 +82,35 @@ test('folding keeps a half-filled form', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Upst');
 });
 
+test('folding keeps an open dialog and its text', async () => {
+  await renderRunningWasher();
+  await openSessionOf('Washer');
+  await press('Add note');
+  await typeText('Note', 'Tow');
+
+  await unfoldAndFold();
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Tow');
+});
+
+test('folding keeps a dialog of Home open', async () => {
+  await renderApp();
+  await press(/switch household/);
+
+  await unfoldAndFold();
+
+  expect(screen.getByText('Switch household')).toBeOnTheScreen();
+});
+
+test('a household without appliances has no secondary pane', async () => {
+  await renderApp({ data: { appliances: [] } });
+
+  await resizeWindow(840);
+
+  expect(screen.getByText('Add your first appliance')).toBeOnTheScreen();
+  expect(screen.queryByText(PLACEHOLDER)).toBeNull();
+});
+
 test('unfolding shows the open session beside the appliances', async () => {
   await renderRunningWasher();
   await openSessionOf('Washer');

@@ -86,3 +86,14 @@ test('the Session screen stops showing a link when it expires', async () => {
 
   expect(screen.queryByText('Link is live')).toBeNull();
 });
+
+test('the link of a finished session can be revoked from its history row', async () => {
+  await openLinkedSession();
+  await press('Finish now');
+  await press(/^Countdown, .*Completed/);
+
+  await press('Revoke link');
+  await press('Revoke');
+
+  expect(screen.getByText(/^Revocation pending/)).toBeOnTheScreen();
+});

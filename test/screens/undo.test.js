@@ -16,6 +16,7 @@ import {
   openTab,
   press,
   renderApp,
+  startCountdown,
 } from '../support/renderApp';
 
 const yesterdaySession = buildCompletedSession({
@@ -100,4 +101,15 @@ test('Undo is withdrawn once the appliance is started again', async () => {
   await press('Start');
 
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('opening a form withdraws Undo, which would cover its Save button', async () => {
+  await renderApp();
+  await startCountdown(30);
+  await press('Cancel');
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+
+  await press('Edit appliance');
+
+  expect(screen.queryByText('Undo')).toBeNull();
 });

@@ -33,6 +33,11 @@ Object.entries(SCENES).forEach(([name, openScene]) => {
       await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
     };
     await openScene(page, browser);
+    // Scenes press with the keyboard, and a dialog takes the focus back after a blur.
+    await page.addStyleTag({
+      content:
+        '* { outline: none !important } ::selection { background: none }',
+    });
 
     for (const [width, height] of SIZES) {
       await page.setViewportSize({ width, height });

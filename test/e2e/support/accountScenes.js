@@ -6,16 +6,29 @@ import {
   PASSWORD,
 } from '../../backend/support/emulators';
 import {
+  buildCurrentSession,
+  createHousehold,
+  saveEntity,
+} from '../../backend/support/scenarios';
+import {
   joinHousehold,
+  openHousehold,
   openSignIn,
-  pressButtons,
   reportOffline,
   returnHome,
   shareHousehold,
   signInAndClearSnackbar,
+  signInAsNewUser,
   submitPassword,
 } from './accountSteps';
-import { pressControl, startCountdown } from './preview';
+import {
+  getButton,
+  openCard,
+  openSessionOf,
+  pressButtons,
+  pressControl,
+  startCountdown,
+} from './preview';
 
 const shareAsNewUser = async page => {
   await signInAndClearSnackbar(page);
@@ -28,6 +41,19 @@ const startTimerOffline = async page => {
   await reportOffline(page);
   await startCountdown(page, 'Washer', 45);
   await pressButtons(page, 'Back', 'Back');
+};
+
+/** Joins a household whose owner has started the washer. Resolves to { owner, member, householdId }. */
+const joinAsMember = async page => {
+  const owner = await createUser();
+  const { householdId, appliance } = await createHousehold({ owner });
+  await saveEntity('sessions', buildCurrentSession(appliance, owner));
+  const { code } = await callAs(owner, 'createInvite', { householdId });
+  const member = await signInAsNewUser(page);
+  await joinHousehold(page, code);
+  await getButton(page, 'Open the timer on Washer').waitFor();
+  await page.getByText(/^You joined/).waitFor({ state: 'hidden' });
+  return { owner, member, householdId };
 };
 
 /** The screens and states of accounts and shared households, by name. They need the emulators. */
@@ -61,6 +87,24 @@ export const ACCOUNT_SCENES = {
     await callAs(member, 'joinHousehold', { code, displayName: 'Ben' });
     await page.getByText('Ben', { exact: true }).waitFor();
     await page.getByText('Copy', { exact: true }).waitFor();
+  },
+  'member-home': joinAsMember,
+  'member-appliance': async page => {
+    await joinAsMember(page);
+    await openCard(page, 'Washer');
+  },
+  'member-session': async page => {
+    await joinAsMember(page);
+    await openSessionOf(page, 'Washer');
+  },
+  'member-household': async page => {
+    await joinAsMember(page);
+    await openHousehold(page);
+  },
+  'member-removed': async page => {
+    const { owner, member, householdId } = await joinAsMember(page);
+    await callAs(owner, 'removeMember', { householdId, memberId: member.uid });
+    await page.getByText(/^You are no longer in/).waitFor();
   },
   'home-offline': startTimerOffline,
   'account-sign-out': async page => {

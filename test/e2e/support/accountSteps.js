@@ -1,13 +1,12 @@
 import { createUser, readSignInCode } from '../../backend/support/emulators';
-import { fillField, pressControl } from './preview';
+import {
+  addFirstWasher,
+  fillField,
+  pressButtons,
+  pressControl,
+} from './preview';
 
 // These run on the real clock, which tokens and invites are checked against.
-
-export const pressButtons = async (page, ...names) => {
-  for (const name of names) {
-    await pressControl(page, name);
-  }
-};
 
 export const openHouseholds = async page => {
   await pressControl(page, 'Settings', 'tab');
@@ -44,20 +43,25 @@ export const signInWithCode = async (page, email) => {
   await pressControl(page, 'Sign in');
 };
 
-/** Signs a new user in by password, and resolves to that user. */
+/** Starts from any screen with a Sign in button. */
+export const signInWithPassword = async (page, { email, password }) => {
+  await pressButtons(page, 'Sign in', 'Use a password instead');
+  await fillField(page, 'Email address', email);
+  await submitPassword(page, password, 'Sign in');
+  await page.getByText(`Signed in as ${email}`).waitFor();
+};
+
+/** Opens the preview, signs a new user in, and resolves to that user. */
 export const signInAsNewUser = async page => {
   const user = await createUser();
-  await openSignIn(page, user.email);
-  await pressControl(page, 'Use a password instead');
-  await submitPassword(page, user.password, 'Sign in');
+  await page.goto('/');
+  await signInWithPassword(page, user);
   return user;
 };
 
 /** From the empty Home, shares it as Ana with a washer. Stays on the household and resolves to its invite code. */
 export const shareHousehold = async page => {
-  await pressControl(page, 'Add your first appliance');
-  await pressControl(page, 'Washer', 'radio');
-  await pressControl(page, 'Save');
+  await addFirstWasher(page);
   await openHousehold(page);
   await pressControl(page, 'Share household');
   await fillField(page, 'Your name', 'Ana');
@@ -75,9 +79,7 @@ export const joinHousehold = async (page, code) => {
 
 export const signInAndClearSnackbar = async page => {
   await signInAsNewUser(page);
-  const snackbar = page.getByText(/^Signed in as/);
-  await snackbar.waitFor();
-  await snackbar.waitFor({ state: 'hidden' });
+  await page.getByText(/^Signed in as/).waitFor({ state: 'hidden' });
 };
 
 /** Only tells the app, since a browser that is really offline cannot load another language. */

@@ -35,6 +35,14 @@ const chooseBackup = buffer => async page => {
   ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
 };
 
+const exhaustStorageQuota = page =>
+  page.evaluate(() => {
+    window.IDBObjectStore.prototype.put = () => {
+      throw new window.DOMException('The disk is full', 'QuotaExceededError');
+    };
+  });
+const waitForText = text => page => page.getByText(text).waitFor();
+
 const HISTORY = ['History', 'tab'];
 const STATISTICS = ['Statistics', 'tab'];
 const SETTINGS = ['Settings', 'tab'];
@@ -52,6 +60,11 @@ export const DEVICE_SCENES = {
   'home-switcher': defineDemoScene(/switch household/),
   'home-reorder': defineDemoScene('Reorder'),
   'home-undo-and-offer': defineDemoScene(...CONFIRM_MEASURE),
+  'home-save-failed': defineDemoScene(
+    exhaustStorageQuota,
+    'Pause Washer',
+    waitForText(/not saved yet/),
+  ),
   'appliance-add': defineDemoScene('Add appliance'),
   'appliance-add-error': defineDemoScene(
     'Add appliance',

@@ -25,6 +25,15 @@ export const pressControl = async (page, name, role = 'button') => {
   await (role === 'button' ? control.press('Enter') : control.click());
 };
 
+export const pressButtons = async (page, ...names) => {
+  for (const name of names) {
+    await pressControl(page, name);
+  }
+};
+
+export const addFirstWasher = page =>
+  pressButtons(page, 'Add your first appliance', 'Save');
+
 export const fillField = (page, label, text) =>
   findLast(page, 'textbox', label).fill(text);
 

@@ -1,18 +1,16 @@
+import { reportOffline, signInAndClearSnackbar } from './accountSteps';
 import {
-  pressButtons,
-  reportOffline,
-  signInAndClearSnackbar,
-} from './accountSteps';
-import {
+  addFirstWasher,
   openPreview,
   openSessionOf,
+  pressButtons,
   pressControl,
   startCountdown,
 } from './preview';
 
 const startAsNewUser = async page => {
   await signInAndClearSnackbar(page);
-  await pressButtons(page, 'Add your first appliance', 'Save');
+  await addFirstWasher(page);
   await startCountdown(page, 'Washer', 45);
 };
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useSessionCount } from '../../hooks/useSessionCount';
+import { joinLabels } from '../../i18n/joinLabels';
 import { switchHousehold } from '../../services/householdService';
 import { selectHouseholds } from '../../store/selectors';
 import { SPACING } from '../../theme';
@@ -17,14 +18,18 @@ const HouseholdOption = ({ household, ...props }) => {
     <RadioRow
       fill="background"
       title={household.name}
-      subtitle={count > 0 ? t('home.toConfirm', { count }) : undefined}
+      // Every household starts with the same name, so a joined one may differ only in this.
+      subtitle={joinLabels(
+        household.isShared && t('members.shared'),
+        count && t('home.toConfirm', { count }),
+      )}
       trailing={count > 0 && <AttentionDot />}
       {...props}
     />
   );
 };
 
-const HouseholdDialog = ({ currentId, onClose }) => {
+const SwitchDialog = ({ householdId, onClose }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -49,7 +54,7 @@ const HouseholdDialog = ({ currentId, onClose }) => {
           <HouseholdOption
             key={household.id}
             household={household}
-            isSelected={household.id === currentId}
+            isSelected={household.id === householdId}
             onPress={() => {
               onClose();
               dispatch(switchHousehold(household.id));
@@ -65,4 +70,4 @@ const styles = StyleSheet.create({
   options: { gap: SPACING.tight },
 });
 
-export default HouseholdDialog;
+export default SwitchDialog;
