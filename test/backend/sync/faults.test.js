@@ -13,6 +13,12 @@ import {
   waitUntilSynced,
 } from './support/clients';
 
+// The Auth SDK does not clear its 30-second timeout after a failed fetch, which would delay Jest's exit.
+const setTimeoutSpy = jest.spyOn(global, 'setTimeout');
+afterAll(() =>
+  setTimeoutSpy.mock.results.forEach(({ value: timer }) => timer.unref()),
+);
+
 describe('an unreachable server', () => {
   test('fails a sign-in with a clear error and leaves local mode', async () => {
     const client = await launchClient();
