@@ -134,7 +134,7 @@ export const processPendingCommands = async runtime => {
   }
 };
 
-/** The Headless JS task. Android may freeze the process as soon as it resolves. */
+/** The Headless JS task. In a hidden app, Android stops timers and may freeze the process as soon as it resolves. */
 export const handleCommandTask = async runtime => {
   if (await runtime.launch()) {
     await processPendingCommands(runtime);

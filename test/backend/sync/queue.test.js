@@ -1,4 +1,5 @@
 import { saveAppliance } from '../../../services/applianceService';
+import { handleCommandTask } from '../../../services/commandService';
 import {
   cancelSession,
   deleteSession,
@@ -169,6 +170,19 @@ describe('undo', () => {
       'updatedAt',
     ]);
     expect(await listSessions(owner, householdId)).toEqual([]);
+  });
+
+  test('the Headless JS task of a hidden app ends after its confirmation is sent', async () => {
+    const { owner, householdId } = await setUpOwner();
+    const { id } = startWasher(owner);
+    await waitUntilSynced(householdId, owner);
+    owner.dispatch(finishSession(id));
+
+    await owner.platform.device.setForeground(false);
+    await handleCommandTask(owner.runtime);
+    owner.runtime.stop();
+
+    expect((await readServerSession(householdId, id)).status).toBe('completed');
   });
 
   test('a start is sent at once, and undoing it deletes it for everyone', async () => {
