@@ -56,10 +56,11 @@ export const offerProgramDuration = session => (dispatch, getState) => {
   }
 };
 
-/** Saves `fields` as a program in answer to an offer, and says so. */
+/** Saves `fields` as a program in answer to an offer, and says so. Returns the result of saveProgram. */
 export const saveOfferedProgram = fields => dispatch => {
   dispatch(offerDismissed());
-  if (dispatch(saveProgram(fields))) {
+  const program = dispatch(saveProgram(fields));
+  if (program) {
     dispatch(
       snackbarShown({
         messageKey: 'snackbar.programSaved',
@@ -67,6 +68,7 @@ export const saveOfferedProgram = fields => dispatch => {
       }),
     );
   }
+  return program;
 };
 
 export const updateProgramDuration = session => (dispatch, getState) =>
