@@ -9,7 +9,7 @@ const QUIET_START_HOUR = 22;
 const QUIET_END_HOUR = 7;
 
 /** iOS keeps this many pending notifications and silently drops the rest. */
-export const MAX_PENDING_REMINDERS = 64;
+const MAX_PENDING_REMINDERS = 64;
 
 export const getReminderId = (sessionId, kind) => `${sessionId}:${kind}`;
 

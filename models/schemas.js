@@ -81,7 +81,7 @@ export const sessionSchema = v.object({
   shareId: v.nullable(idSchema),
 });
 
-export const tombstoneSchema = v.object({
+const tombstoneSchema = v.object({
   id: idSchema,
   householdId: idSchema,
   createdAt: timestampSchema,

@@ -37,7 +37,7 @@ const buildSession = (state, session, appliance, t) => ({
 });
 
 /** Returns everything that widgets, live activities, watches and voice display. It holds no null. */
-export const buildSnapshot = (state, t) => ({
+const buildSnapshot = (state, t) => ({
   version: SNAPSHOT_VERSION,
   language: state.device.language,
   // Native code fills the placeholders, because their values depend on the clock.

@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isActive } from '../models/session';
-import { findEntry } from '../models/syncQueue';
 import { selectHousehold, selectHouseholds, selectUserId } from './selectors';
 
 export const selectQueue = state => state.sync.queue;
@@ -33,11 +32,6 @@ export const selectUnsentCount = state =>
   selectQueue(state).filter(
     ({ householdId }) => !selectIsUploading(state, householdId),
   ).length;
-
-export const selectIsSessionOnServer = (state, { id, householdId }) =>
-  Boolean(selectHousehold(state, householdId)?.isShared) &&
-  findEntry(selectQueue(state), { collection: 'sessions', id })?.serverValue !==
-    null;
 
 /** True for a confirmation, cancellation or deletion that the snackbar offers to undo. */
 export const selectIsEntryUndoable = (state, { collection, id, value }) =>

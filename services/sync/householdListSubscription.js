@@ -20,7 +20,7 @@ export const subscribeToHouseholdList = ({ store }, repository) => {
   const isLeaving = householdId =>
     selectHouseholdConnection(getState(), householdId).isLeaving;
 
-  const reconcile = async () => {
+  const reconcileHouseholds = async () => {
     const { ids, values } = latestSnapshot;
     // A snapshot from before the user left must not bring the household back.
     const households = values.filter(({ id }) => !isLeaving(id));
@@ -37,7 +37,7 @@ export const subscribeToHouseholdList = ({ store }, repository) => {
         dispatch(householdConnectionChanged({ householdId, isLeaving: false })),
       );
   };
-  const task = createRetryingTask({ run: reconcile });
+  const task = createRetryingTask({ run: reconcileHouseholds });
 
   const handleSnapshot = snapshot => {
     // Offline, the SDK reports an empty snapshot from its cache.

@@ -100,7 +100,7 @@ export const subscribeToHousehold = (
     );
   };
 
-  const attach = async attempt => {
+  const attachListeners = async attempt => {
     reportState({ isCurrent: false });
     // Appliances come first, since a session updates its appliance's last timer.
     await Promise.all([
@@ -124,5 +124,8 @@ export const subscribeToHousehold = (
     }
   };
 
-  return startSubscription({ attach, onFailure: handleFailure });
+  return startSubscription({
+    attach: attachListeners,
+    onFailure: handleFailure,
+  });
 };

@@ -13,13 +13,13 @@ export const startSubscription = ({ attach, onFailure }) => {
     new Promise((resolve, reject) => {
       const cleanups = [];
       let isActive = true;
-      const end = settle => outcome => {
+      const createEndHandler = settle => outcome => {
         isActive = false;
         cleanups.splice(0).forEach(cleanup => cleanup());
         settle(outcome);
       };
-      endAttempt = end(resolve);
-      const fail = end(reject);
+      endAttempt = createEndHandler(resolve);
+      const fail = createEndHandler(reject);
       const attempt = {
         isActive: () => isActive,
         addCleanup: cleanup => cleanups.push(cleanup),

@@ -32,7 +32,7 @@ export const startReminderWorker = runtime => {
     }
   };
 
-  const reconcile = async () => {
+  const reconcileReminders = async () => {
     const [permissionStatus, pending, displayed] = await Promise.all([
       notifier.getPermissionStatus(),
       notifier.getScheduledReminders(),
@@ -83,7 +83,7 @@ export const startReminderWorker = runtime => {
       state.device.permissionStatus,
       runtime.selectFormatters(state),
     ],
-    reconcile,
+    reconcile: reconcileReminders,
     onSettled: failureCount =>
       store.dispatch(
         deviceChanged({

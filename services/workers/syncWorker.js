@@ -31,7 +31,7 @@ const followCredential = (runtime, userId) => {
     }
   }, STALL_TIMEOUT_MS);
 
-  const attach = async attempt => {
+  const observeCredential = async attempt => {
     const backend = await runtime.backend.load();
     const handleUserId = currentUserId => {
       // The SDK makes its first call even after an unsubscription.
@@ -50,7 +50,10 @@ const followCredential = (runtime, userId) => {
       attempt.addCleanup(backend.auth.observeUserId(handleUserId));
     }
   };
-  const unsubscribe = startSubscription({ attach, onFailure: reportOffline });
+  const unsubscribe = startSubscription({
+    attach: observeCredential,
+    onFailure: reportOffline,
+  });
 
   return {
     flush: () => credentialChecked.then(() => connection?.flush()),

@@ -24,7 +24,7 @@ const setText = (id, text) => {
   }
 };
 
-const render = () => {
+const renderPage = () => {
   const nowMs = Date.now() + clockOffsetMs;
   const { texts, serverTime } = pageData;
   const view = buildPageView(pageData, nowMs, insertTime);
@@ -74,11 +74,11 @@ const reloadData = async () => {
   } finally {
     isReloading = false;
   }
-  render();
+  renderPage();
 };
 
-render();
-setInterval(render, TICK_INTERVAL_MS);
+renderPage();
+setInterval(renderPage, TICK_INTERVAL_MS);
 setInterval(reloadData, RELOAD_INTERVAL_SEC * 1000);
 window.addEventListener('online', reloadData);
 document.addEventListener('visibilitychange', () => {

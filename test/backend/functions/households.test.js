@@ -25,13 +25,13 @@ beforeEach(async () => {
   ({ householdId, appliance } = await createHousehold({ owner, member }));
 });
 
-const call = (user, name, input) =>
+const callForHousehold = (user, name, input) =>
   callAs(user, name, { householdId, ...input });
-const join = (user, code) =>
+const joinHousehold = (user, code) =>
   callAs(user, 'joinHousehold', { code, displayName: 'Guest' });
 const readHousehold = () => readDocument(`households/${householdId}`);
 const getStatus = async user =>
-  (await call(user, 'getMembershipStatus')).status;
+  (await callForHousehold(user, 'getMembershipStatus')).status;
 
 const startLinkedSession = async user => {
   const session = buildCurrentSession(appliance, user);
@@ -51,7 +51,7 @@ describe('shareHousehold', () => {
   test('makes the caller the owner and only member', async () => {
     householdId = createId();
 
-    expect(await call(stranger, 'shareHousehold', input)).toEqual({
+    expect(await callForHousehold(stranger, 'shareHousehold', input)).toEqual({
       household: {
         id: householdId,
         name: 'Flat',
@@ -65,25 +65,34 @@ describe('shareHousehold', () => {
   });
 
   test('keeps the members when it is repeated', async () => {
-    const { household } = await call(owner, 'shareHousehold', input);
+    const { household } = await callForHousehold(
+      owner,
+      'shareHousehold',
+      input,
+    );
 
     expect(household.memberIds).toEqual([owner.uid, member.uid]);
   });
 
   test("does not give a member the owner's household", async () => {
-    await expect(call(member, 'shareHousehold', input)).rejects.toMatchObject({
+    await expect(
+      callForHousehold(member, 'shareHousehold', input),
+    ).rejects.toMatchObject({
       reason: 'householdIdTaken',
     });
   });
 
   test('refuses a 21st household', async () => {
-    const share = () =>
-      call(stranger, 'shareHousehold', { ...input, householdId: createId() });
+    const shareNewHousehold = () =>
+      callForHousehold(stranger, 'shareHousehold', {
+        ...input,
+        householdId: createId(),
+      });
     for (let count = 0; count < 20; count += 1) {
-      await share();
+      await shareNewHousehold();
     }
 
-    await expect(share()).rejects.toMatchObject({
+    await expect(shareNewHousehold()).rejects.toMatchObject({
       reason: 'tooManyHouseholds',
     });
   });
@@ -95,7 +104,7 @@ describe('invites', () => {
 
   beforeEach(async () => {
     requestedAt = Date.now();
-    invite = await call(owner, 'createInvite');
+    invite = await callForHousehold(owner, 'createInvite');
   });
 
   test('have 8 characters and last 48 hours', () => {
@@ -105,13 +114,13 @@ describe('invites', () => {
   });
 
   test('can be read again by the owner', async () => {
-    expect(await call(owner, 'getInvite')).toEqual(invite);
+    expect(await callForHousehold(owner, 'getInvite')).toEqual(invite);
   });
 
   test('ignore case, spaces and hyphens', async () => {
     const typedCode = ` ${formatInviteCode(invite.code).toLowerCase()} `;
 
-    const { household } = await join(stranger, typedCode);
+    const { household } = await joinHousehold(stranger, typedCode);
 
     expect(household).toMatchObject({
       id: householdId,
@@ -123,7 +132,7 @@ describe('invites', () => {
   test('admit each of several users once', async () => {
     const users = [stranger, await createUser(), member];
 
-    await Promise.all(users.map(user => join(user, invite.code)));
+    await Promise.all(users.map(user => joinHousehold(user, invite.code)));
 
     expect((await readHousehold()).memberIds.sort()).toEqual(
       [owner, ...users].map(({ uid }) => uid).sort(),
@@ -136,32 +145,35 @@ describe('invites', () => {
       () =>
         adminDb.doc(`invites/${invite.code}`).update({ expiresAt: Date.now() }),
     ],
-    ['revoked', () => call(owner, 'revokeInvite')],
-    ['replaced', () => call(owner, 'createInvite')],
-    ['for a deleted household', () => call(owner, 'deleteHousehold')],
+    ['revoked', () => callForHousehold(owner, 'revokeInvite')],
+    ['replaced', () => callForHousehold(owner, 'createInvite')],
+    [
+      'for a deleted household',
+      () => callForHousehold(owner, 'deleteHousehold'),
+    ],
     [
       'known to a removed member',
-      () => call(owner, 'removeMember', { memberId: member.uid }),
+      () => callForHousehold(owner, 'removeMember', { memberId: member.uid }),
     ],
   ])('admit nobody once %s', async (description, invalidateInvite) => {
     await invalidateInvite();
 
-    await expect(join(stranger, invite.code)).rejects.toMatchObject(
+    await expect(joinHousehold(stranger, invite.code)).rejects.toMatchObject(
       INVALID_INVITE,
     );
   });
 
   test('are refused after 10 failed attempts by that user only', async () => {
     for (let count = 0; count < 10; count += 1) {
-      await expect(join(stranger, 'wrong')).rejects.toMatchObject(
+      await expect(joinHousehold(stranger, 'wrong')).rejects.toMatchObject(
         INVALID_INVITE,
       );
     }
 
-    await expect(join(stranger, invite.code)).rejects.toMatchObject({
+    await expect(joinHousehold(stranger, invite.code)).rejects.toMatchObject({
       reason: 'tooManyRequests',
     });
-    expect(await join(await createUser(), invite.code)).toHaveProperty(
+    expect(await joinHousehold(await createUser(), invite.code)).toHaveProperty(
       'household',
     );
   });
@@ -170,17 +182,20 @@ describe('invites', () => {
     const memberIds = [owner.uid, ...times(18, createId)];
     await adminDb.doc(`households/${householdId}`).update({ memberIds });
 
-    await join(member, invite.code);
+    await joinHousehold(member, invite.code);
 
-    await expect(join(stranger, invite.code)).rejects.toMatchObject({
+    await expect(joinHousehold(stranger, invite.code)).rejects.toMatchObject({
       reason: 'householdFull',
     });
   });
 });
 
 describe.each([
-  ['leaveHousehold', user => call(user, 'leaveHousehold')],
-  ['removeMember', ({ uid }) => call(owner, 'removeMember', { memberId: uid })],
+  ['leaveHousehold', user => callForHousehold(user, 'leaveHousehold')],
+  [
+    'removeMember',
+    ({ uid }) => callForHousehold(owner, 'removeMember', { memberId: uid }),
+  ],
 ])('%s', (name, removeUser) => {
   test('removes the member and their name, and can be repeated', async () => {
     await removeUser(member);
@@ -210,8 +225,8 @@ test('deleteHousehold deletes everything in it, and can be repeated', async () =
   await saveEntity('programs', buildProgram({ householdId }));
   const url = await startLinkedSession(member);
 
-  await call(owner, 'deleteHousehold');
-  await call(owner, 'deleteHousehold');
+  await callForHousehold(owner, 'deleteHousehold');
+  await callForHousehold(owner, 'deleteHousehold');
 
   const ref = adminDb.doc(`households/${householdId}`);
   expect(await readHousehold()).toBeUndefined();

@@ -38,7 +38,8 @@ beforeEach(async () => {
   [owner, member, stranger] = await Promise.all(times(3, () => createUser()));
 });
 
-const revoke = (user, { shareId }) => callAs(user, 'revokeShare', { shareId });
+const revokeShare = (user, { shareId }) =>
+  callAs(user, 'revokeShare', { shareId });
 
 /** Resolves to the page's content once it differs from previousContent. */
 const waitForChange = async (url, previousContent) => {
@@ -102,7 +103,7 @@ describe('the link of a local session', () => {
 
   test.each([
     ['updateShare', () => updateLink(stranger, link, link.session)],
-    ['revokeShare', () => revoke(stranger, link)],
+    ['revokeShare', () => revokeShare(stranger, link)],
   ])('refuses %s from another user', async (name, sendRequest) => {
     await expect(sendRequest()).rejects.toMatchObject({
       reason: 'notLinkOwner',
@@ -110,8 +111,8 @@ describe('the link of a local session', () => {
   });
 
   test('loses its content when revoked, which can be repeated', async () => {
-    await revoke(owner, link);
-    await revoke(owner, link);
+    await revokeShare(owner, link);
+    await revokeShare(owner, link);
 
     const stored = await readDocument(`shareLinks/${link.shareId}`);
     expect(stored.revoked).toBe(true);
@@ -119,7 +120,7 @@ describe('the link of a local session', () => {
   });
 
   test.each([
-    ['revoked', () => revoke(owner, link)],
+    ['revoked', () => revokeShare(owner, link)],
     [
       'expired',
       () => adminDb.doc(`shareLinks/${link.shareId}`).update({ expiresAt: 1 }),
@@ -192,14 +193,14 @@ describe('the link of a shared session', () => {
   });
 
   test('can be revoked by another member', async () => {
-    await revoke(owner, link);
+    await revokeShare(owner, link);
 
     expect(await fetchLinkContent(link.url)).toBeNull();
     expect((await readFields('sessions', session)).shareId).toBeNull();
   });
 
   test('cannot be revoked by a stranger', async () => {
-    await expect(revoke(stranger, link)).rejects.toMatchObject({
+    await expect(revokeShare(stranger, link)).rejects.toMatchObject({
       reason: 'notLinkOwner',
     });
   });

@@ -32,7 +32,7 @@ const waitForStatus = (target, status) =>
   });
 
 describe('confirmSession', () => {
-  const confirm = async (confirmedAt, sessionId = session.id) => {
+  const confirmAsMember = async (confirmedAt, sessionId = session.id) => {
     const input = { householdId, sessionId, confirmedAt };
     return (await callAs(member, 'confirmSession', input)).session;
   };
@@ -40,7 +40,7 @@ describe('confirmSession', () => {
   test("completes another member's session as of the tap", async () => {
     const before = await readFields('sessions', session);
 
-    await confirm(getTime(70));
+    await confirmAsMember(getTime(70));
 
     const after = await readFields('sessions', session);
     expect(after).toMatchObject({
@@ -53,34 +53,36 @@ describe('confirmSession', () => {
   });
 
   test('keeps the times of the first completion', async () => {
-    const first = await confirm(getTime(20));
+    const first = await confirmAsMember(getTime(20));
 
-    expect(await confirm(getTime(70))).toEqual(first);
+    expect(await confirmAsMember(getTime(70))).toEqual(first);
   });
 
   test('outranks a cancellation', async () => {
     await saveEntity('sessions', applyCancellation(session, getTime(10)));
 
-    expect(await confirm(getTime(20))).toMatchObject({ status: 'completed' });
+    expect(await confirmAsMember(getTime(20))).toMatchObject({
+      status: 'completed',
+    });
   });
 
   test('does not revive a deleted session', async () => {
     const tombstone = await saveEntity('sessions', createTombstone(session));
 
-    expect(await confirm(getTime(20))).toEqual(tombstone);
+    expect(await confirmAsMember(getTime(20))).toEqual(tombstone);
   });
 
   test("keeps the start and duration when the member's clock is behind", async () => {
     await saveEntity('sessions', applyPause(session, getTime(10)));
 
-    const confirmed = await confirm(0);
+    const confirmed = await confirmAsMember(0);
 
     expect(confirmed.startedAt).toBe(session.startedAt);
     expect(getDurationSec(confirmed)).toBe(600);
   });
 
   test('reports an unknown session', async () => {
-    await expect(confirm(1, 'absent')).rejects.toMatchObject({
+    await expect(confirmAsMember(1, 'absent')).rejects.toMatchObject({
       reason: 'sessionNotFound',
     });
   });

@@ -11,7 +11,12 @@ import {
 import omit from 'lodash/omit';
 import { APPLIANCE_TYPES } from '../../../models/appliance';
 import { buildAppliance, buildProgram } from '../../support/builders';
-import { isAllowed, setUpRules, stamp, toDocument } from '../support/rules';
+import {
+  isAllowed,
+  setUpRules,
+  addUpdatedAt,
+  toDocument,
+} from '../support/rules';
 
 const { findAllowedRoles, getDatabase, seedDocument, seedHousehold } =
   setUpRules();
@@ -78,7 +83,11 @@ describe.each([
     ['get', ['owner', 'member'], db => getDoc(getRef(db))],
     ['list', ['owner', 'member'], db => getDocs(collection(db, parent))],
     ['create', ['owner'], (db, role) => setDoc(getRef(db, role), fields)],
-    ['update', ['owner'], db => updateDoc(getRef(db), stamp({ name: 'B' }))],
+    [
+      'update',
+      ['owner'],
+      db => updateDoc(getRef(db), addUpdatedAt({ name: 'B' })),
+    ],
     ['delete', ['owner'], db => deleteDoc(getRef(db))],
     ['repeated delete', ['owner'], db => deleteDoc(getRef(db, 'absent'))],
   ])('allows %s to %j only', async (operation, expectedRoles, sendRequest) => {
@@ -98,7 +107,7 @@ describe.each([
   });
 
   test.each(validChanges)('accepts %j', async change => {
-    expect(await isAllowedForOwner(updateDoc, stamp(change))).toBe(true);
+    expect(await isAllowedForOwner(updateDoc, addUpdatedAt(change))).toBe(true);
   });
 
   test.each(invalidChanges)('refuses %j', async change => {

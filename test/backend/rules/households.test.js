@@ -12,7 +12,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { getUserId, setUpRules, stamp } from '../support/rules';
+import { getUserId, setUpRules, addUpdatedAt } from '../support/rules';
 
 const { findAllowedRoles, seedDocument, seedHousehold } = setUpRules();
 
@@ -59,7 +59,9 @@ describe('a household', () => {
   });
 
   test('is renamed by its owner only', async () => {
-    const roles = await findRolesThatUpdate(stamp({ name: '🧺'.repeat(40) }));
+    const roles = await findRolesThatUpdate(
+      addUpdatedAt({ name: '🧺'.repeat(40) }),
+    );
 
     expect(roles).toEqual(['owner']);
   });
@@ -68,7 +70,7 @@ describe('a household', () => {
     const roles = await findAllowedRoles((db, role) =>
       setDoc(
         doc(db, `${path}-new`),
-        stamp({
+        addUpdatedAt({
           name: 'Home',
           ownerId: getUserId(role),
           memberIds: [getUserId(role)],
@@ -88,7 +90,9 @@ describe('a household', () => {
   test('is closed to its owner once its deletion has begun', async () => {
     path = await seedHousehold({ memberIds: [] });
 
-    expect(await findRolesThatUpdate(stamp({ name: 'Flat' }))).toEqual([]);
+    expect(await findRolesThatUpdate(addUpdatedAt({ name: 'Flat' }))).toEqual(
+      [],
+    );
   });
 
   test.each([
@@ -107,7 +111,7 @@ describe('a household', () => {
     { name: 7 },
     { name: deleteField() },
   ])('takes the update %j from nobody', async fields => {
-    expect(await findRolesThatUpdate(stamp(fields))).toEqual([]);
+    expect(await findRolesThatUpdate(addUpdatedAt(fields))).toEqual([]);
   });
 
   test.each([
@@ -141,8 +145,14 @@ describe.each([
   test.each([
     ['get', (db, parent) => getDoc(doc(db, parent, 'owner'))],
     ['list', (db, parent) => getDocs(collection(db, parent))],
-    ['create', (db, parent) => setDoc(doc(db, parent, 'new'), stamp({}))],
-    ['update', (db, parent) => updateDoc(doc(db, parent, 'owner'), stamp({}))],
+    [
+      'create',
+      (db, parent) => setDoc(doc(db, parent, 'new'), addUpdatedAt({})),
+    ],
+    [
+      'update',
+      (db, parent) => updateDoc(doc(db, parent, 'owner'), addUpdatedAt({})),
+    ],
     ['delete', (db, parent) => deleteDoc(doc(db, parent, 'owner'))],
   ])('allows %s to nobody', async (operation, sendRequest) => {
     const parent = name.replace('{household}', path);

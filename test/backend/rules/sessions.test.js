@@ -26,7 +26,7 @@ import {
   getUserId,
   isAllowed,
   setUpRules,
-  stamp,
+  addUpdatedAt,
   toDocument,
 } from '../support/rules';
 
@@ -121,7 +121,7 @@ describe('access', () => {
       const path = await seedSession(session);
 
       const roles = await findAllowedRoles((db, role) =>
-        updateDoc(doc(db, path), stamp({ startedBy: getUserId(role) })),
+        updateDoc(doc(db, path), addUpdatedAt({ startedBy: getUserId(role) })),
       );
 
       expect(roles).toEqual(expectedRoles);
@@ -216,7 +216,7 @@ describe('fields', () => {
   ])('an update cannot set %j', async change => {
     const ref = getMemberRef(await seedSession(running, { shareId: 'link' }));
 
-    expect(await isAllowed(updateDoc(ref, stamp(change)))).toBe(false);
+    expect(await isAllowed(updateDoc(ref, addUpdatedAt(change)))).toBe(false);
   });
 
   test.each([

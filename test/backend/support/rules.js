@@ -16,13 +16,16 @@ const CALLERS = {
   signedOut: null,
 };
 
-export const ROLES = Object.keys(CALLERS);
+const ROLES = Object.keys(CALLERS);
 
 export const getUserId = role => CALLERS[role]?.[0] ?? 'nobody';
 
-export const stamp = fields => ({ ...fields, updatedAt: serverTimestamp() });
+export const addUpdatedAt = fields => ({
+  ...fields,
+  updatedAt: serverTimestamp(),
+});
 
-export const toDocument = entity => stamp(toDocumentFields(entity));
+export const toDocument = entity => addUpdatedAt(toDocumentFields(entity));
 
 /** Resolves to whether the rules allow `request`. Any other failure rejects. */
 export const isAllowed = async request => {
@@ -76,7 +79,7 @@ export const setUpRules = () => {
     const path = `households/${createId()}`;
     await seedDocument(
       path,
-      stamp({
+      addUpdatedAt({
         name: 'Home',
         ownerId: 'owner',
         memberIds: ['owner', 'member'],
