@@ -1,5 +1,6 @@
 const FIRST_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 30000;
+const JITTER_FRACTION = 0.2;
 
 /** A single failure is usually transient; from this count on, the user is told. */
 export const PERSISTENT_FAILURE_COUNT = 3;
@@ -7,7 +8,7 @@ export const PERSISTENT_FAILURE_COUNT = 3;
 /** The jitter keeps devices that failed together from retrying together. */
 const getRetryDelayMs = failureCount =>
   Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS) *
-  (1 - Math.random() / 2);
+  (1 - Math.random() * JITTER_FRACTION);
 
 /**
  * Runs `run` one call at a time, merges requests that arrive meanwhile, and
