@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import Screen from '../components/common/Screen';
 import ScrollContent from '../components/common/ScrollContent';
 import AdjustmentRow from '../components/session/AdjustmentRow';
@@ -12,12 +12,14 @@ import SessionInfo from '../components/session/SessionInfo';
 import TimerDial from '../components/session/TimerDial';
 import ShareButton from '../components/share/ShareButton';
 import ShareStatus from '../components/share/ShareStatus';
+import NoteDialog from '../components/timer/NoteDialog';
 import { useClockValue } from '../hooks/useClockValue';
 import { useElementSize } from '../hooks/useElementSize';
 import { useSessionLabels } from '../hooks/useSessionLabels';
 import { joinLabels } from '../i18n/joinLabels';
 import { isActive } from '../models/session';
 import { isAwaitingConfirm } from '../models/sessionTime';
+import { setSessionNote } from '../services/sessionService';
 import {
   selectAppliance,
   selectIsStarter,
@@ -28,6 +30,8 @@ import { SPACING } from '../theme';
 const SIDE_BY_SIDE_MIN_WIDTH = 520;
 
 const ActiveSession = ({ session, onBack }) => {
+  const dispatch = useDispatch();
+  const [isEditingNote, setIsEditingNote] = useState(false);
   const { appliance, timerName, starterLabel } = useSessionLabels(session);
   const isStarter = useSelector(state => selectIsStarter(state, session));
   const isFinished = useClockValue(nowMs => isAwaitingConfirm(session, nowMs));
@@ -59,7 +63,11 @@ const ActiveSession = ({ session, onBack }) => {
           <ShareStatus session={session} />
           {!isFinished && !isMeasure && <ReminderControls session={session} />}
           {!isFinished && (
-            <SessionInfo session={session} isStarter={isStarter} />
+            <SessionInfo
+              session={session}
+              isStarter={isStarter}
+              onEditNote={() => setIsEditingNote(true)}
+            />
           )}
           {isFinished && isMeasure && <MeasuredResult session={session} />}
           {isFinished && <DryerShortcut session={session} />}
@@ -73,6 +81,14 @@ const ActiveSession = ({ session, onBack }) => {
           />
         </View>
       </ScrollContent>
+      {/* Outside SessionInfo, which disappears when the timer finishes. */}
+      {isEditingNote && (
+        <NoteDialog
+          note={session.note}
+          onChange={note => dispatch(setSessionNote(session.id, note))}
+          onClose={() => setIsEditingNote(false)}
+        />
+      )}
     </Screen>
   );
 };

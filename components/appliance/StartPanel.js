@@ -16,6 +16,7 @@ import SectionTitle from '../common/SectionTitle';
 import WrapRow from '../common/WrapRow';
 import DurationInput from '../timer/DurationInput';
 import NoteButton from '../timer/NoteButton';
+import NoteDialog from '../timer/NoteDialog';
 import ProgramList from './ProgramList';
 import StartTimeRow from './StartTimeRow';
 
@@ -25,6 +26,7 @@ const StartPanel = ({ appliance, activeSession }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [isAsking, setIsAsking] = useState(false);
+  const [isEditingNote, setIsEditingNote] = useState(false);
   const status = useDisplayStatus(activeSession);
   const { draft, changeDraft, clearDraft, programs, hasSuggestions, timer } =
     useStartDraft(appliance);
@@ -64,10 +66,7 @@ const StartPanel = ({ appliance, activeSession }) => {
     <Panel>
       <WrapRow isSpread style={styles.titleRow}>
         <SectionTitle isInPanel>{t('start.title')}</SectionTitle>
-        <NoteButton
-          note={draft.note}
-          onChange={note => changeDraft({ note })}
-        />
+        <NoteButton note={draft.note} onPress={() => setIsEditingNote(true)} />
       </WrapRow>
       <ChipGroup
         isTabs
@@ -112,6 +111,13 @@ const StartPanel = ({ appliance, activeSession }) => {
         disabled={isBusy}
         onPress={handleStart}
       />
+      {isEditingNote && (
+        <NoteDialog
+          note={draft.note}
+          onChange={note => changeDraft({ note })}
+          onClose={() => setIsEditingNote(false)}
+        />
+      )}
       {isAsking && (
         <ConfirmDialog
           title={t('start.replaceTitle')}

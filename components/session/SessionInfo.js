@@ -9,7 +9,7 @@ import {
 } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getFinishAt } from '../../models/sessionTime';
-import { backdateSession, setSessionNote } from '../../services/sessionService';
+import { backdateSession } from '../../services/sessionService';
 import { selectSessionReminders } from '../../store/reminderSelectors';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
@@ -60,7 +60,7 @@ const NextReminder = ({ session }) => {
 };
 
 /** The start, finish, progress and next reminder of a running or paused session. */
-const SessionInfo = ({ session, isStarter }) => {
+const SessionInfo = ({ session, isStarter, onEditNote }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { formatMoment } = useFormatters();
@@ -72,10 +72,7 @@ const SessionInfo = ({ session, isStarter }) => {
   });
   const isMeasure = session.kind === 'measure';
   const noteButton = isStarter && (
-    <NoteButton
-      note={session.note}
-      onChange={note => dispatch(setSessionNote(session.id, note))}
-    />
+    <NoteButton note={session.note} onPress={onEditNote} />
   );
   return (
     <Panel style={styles.panel}>

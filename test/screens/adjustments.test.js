@@ -269,6 +269,18 @@ describe('washer to dryer', () => {
   });
 });
 
+test('a note from the start panel goes on the new session', async () => {
+  await renderApp({ data: { appliances: [washer], programs: [program] } });
+  await openCard('Washer');
+  await press('Add note');
+  await typeText('Note', 'towels');
+  await press('Save');
+
+  await press('Start');
+
+  expect(screen.getByText('Cotton · towels')).toBeOnTheScreen();
+});
+
 describe('a note', () => {
   let runtime;
   const addNote = async text => {
@@ -303,6 +315,15 @@ describe('a note', () => {
     await openTab('History');
 
     expect(screen.getByText('14:00 · Completed · towels')).toBeOnTheScreen();
+  });
+
+  test('that is being typed survives the finish of the timer', async () => {
+    await press('Add note');
+    await typeText('Note', 'tow');
+
+    await advanceClock(50 * MINUTE_MS);
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('tow');
   });
 
   test('of 41 characters gets an inline message', async () => {
