@@ -8,6 +8,8 @@ module.exports = defineConfig({
   timeout: 60000,
   expect: { timeout: 20000 },
   fullyParallel: true,
+  // The emulator can drop a write that commits while a listener attaches. A retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: 2,
   reporter: 'list',
 });

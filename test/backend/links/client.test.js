@@ -23,7 +23,6 @@ import {
   selectLinkStatus,
   selectLocalLinkCount,
 } from '../../../store/shareSelectors';
-import { waitUntil } from '../support/emulators';
 import { fetchLinkContent, readDocument } from '../support/scenarios';
 import {
   setUpHousehold,
@@ -31,6 +30,7 @@ import {
   setUpOwner,
   shareAsOwner,
   startWasher,
+  waitUntil,
   waitUntilSynced,
 } from '../sync/support/clients';
 
